@@ -1,0 +1,12 @@
+category: historic_place
+subcategory: wall_site
+district: mitte
+lat: 52.52091
+lng: 13.38715
+address: Reichstagufer 17, 10117 Berlin
+openingHours: Mo off; Tu-Fr 09:00-18:00; Sa-Su,PH 10:00-18:00
+tags: [free, indoor]
+images: [palace-of-tears.svg]
+sourceName: Stiftung Haus der Geschichte
+sourceUrl: https://www.hdg.de/traenenpalast/
+publishedAt: 2027-01-10
