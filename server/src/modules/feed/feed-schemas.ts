@@ -91,3 +91,10 @@ export const feedPageSchema = z
 export type ContentItem = z.infer<typeof contentItemSchema>;
 export type CuratedItinerary = z.infer<typeof curatedItinerarySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
+
+export type ContentImage = z.infer<typeof imageSchema>;
+export type ItemVersion = Omit<ContentItem, 'updatedAt'>;
+export type ItineraryVersion = Omit<CuratedItinerary, 'updatedAt'>;
+/** One language of a record, as it is stored. */
+export type RecordVersion = ItemVersion | ItineraryVersion;
+export type RecordKind = 'item' | 'itinerary';
