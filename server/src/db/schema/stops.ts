@@ -6,6 +6,8 @@ export const stops = pgTable(
   'stops',
   {
     stopId: text().primaryKey(),
+    /** Set on the tram and bus stops that belong to an interchange. */
+    parentStopId: text(),
     name: text().notNull(),
     searchName: text().notNull(),
     lat: doublePrecision().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "stops" ADD COLUMN "parent_stop_id" text;
