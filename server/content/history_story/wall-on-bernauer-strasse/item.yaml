@@ -6,6 +6,6 @@ images: [wall-memorial.svg]
 sourceName: Gedenkstätte Berliner Mauer
 sourceUrl: https://www.berliner-mauer-gedenkstaette.de/
 sources:
-  - name: Wikidata
-    url: https://www.wikidata.org/wiki/Q95517
+  - name: Stiftung Berliner Mauer
+    url: https://www.stiftung-berliner-mauer.de/de/node/53
 publishedAt: 2027-01-10
