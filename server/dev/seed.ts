@@ -1,8 +1,10 @@
 import { runDatabaseCommand } from '../src/cli/run-command.ts';
 import { createDatabaseIfMissing, migrateDatabase } from '../src/db/migrate.ts';
+import { importStops } from '../src/modules/stops/import-stops.ts';
 
 await runDatabaseCommand(async (database, databaseUrl) => {
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(database);
+  await importStops(database);
   console.log('The development database is ready.');
 });

@@ -9,6 +9,7 @@ import { createRateLimit } from './lib/rate-limit.ts';
 import { createRequestLog } from './lib/request-log.ts';
 import { createRouter } from './lib/router.ts';
 import { createHealthRoutes } from './modules/health/health-routes.ts';
+import { createStopsRoutes } from './modules/stops/stops-routes.ts';
 
 export type TransportSource = {
   /** Printed on every transport screen. */
@@ -35,6 +36,7 @@ export function createApp(dependencies: Dependencies): OpenAPIHono {
   app.route('/', createHealthRoutes(database));
   app.use(createRateLimit(config.RATE_LIMIT_PER_MINUTE, config.TRUSTED_PROXY_COUNT));
   app.use('/transport/journeys', createRateLimit(journeyRateLimit, config.TRUSTED_PROXY_COUNT));
+  app.route('/', createStopsRoutes(database));
 
   app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Spreeline API', version: '1' } });
   app.notFound(() => {

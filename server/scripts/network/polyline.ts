@@ -27,3 +27,10 @@ export function splitAtStops(points: Point[], stops: Point[]): Point[][] {
 export function joinSegments(segments: Point[][]): Point[] {
   return segments.flatMap((segment, index) => (index === 0 ? segment : segment.slice(1)));
 }
+
+export function getLengthMeters(points: Point[]): number {
+  return points.reduce(
+    (total, point, index) => total + getDistanceMeters(points[index - 1] ?? point, point),
+    0,
+  );
+}

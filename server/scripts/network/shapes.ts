@@ -5,8 +5,10 @@ import simplify from 'simplify-js';
 
 import { CITY_CENTRE } from '../../src/city.ts';
 import { EARTH_RADIUS_METERS, getDistanceMeters, type Point } from '../../src/lib/geo.ts';
+import { getLengthMeters } from './polyline.ts';
 
 const MAX_TERMINUS_DISTANCE_METERS = 300;
+const DEVIATION_TOLERANCE_METERS = 30;
 const METERS_PER_DEGREE_LAT = (EARTH_RADIUS_METERS * Math.PI) / 180;
 const METERS_PER_DEGREE_LNG = METERS_PER_DEGREE_LAT * Math.cos((CITY_CENTRE.lat * Math.PI) / 180);
 
@@ -45,12 +47,19 @@ function measureDeviation(shape: Point[], stops: Point[]): number {
   return totalMeters / stops.length;
 }
 
-/** Shapes are not linked to lines, so this finds the one that passes `stops` in order. */
+/**
+ * Shapes are not linked to lines, so this finds the shortest one that passes `stops` in order.
+ * The night bus above a U-Bahn line passes the same stops, on a longer route.
+ */
 export function findShape(shapes: Point[][], stops: Point[]): Point[] | undefined {
-  return shapes
+  const candidates = shapes
     .filter((shape) => isNear(shape[0], stops[0]) && isNear(shape.at(-1), stops.at(-1)))
-    .map((shape) => ({ shape, deviation: measureDeviation(shape, stops) }))
-    .sort((first, second) => first.deviation - second.deviation)[0]?.shape;
+    .map((shape) => ({ shape, deviation: measureDeviation(shape, stops) }));
+  const minDeviation = Math.min(...candidates.map(({ deviation }) => deviation));
+  return candidates
+    .filter(({ deviation }) => deviation <= minDeviation + DEVIATION_TOLERANCE_METERS)
+    .map(({ shape }) => shape)
+    .sort((first, second) => getLengthMeters(first) - getLengthMeters(second))[0];
 }
 
 export function projectToMeters({ lat, lng }: Point): { x: number; y: number } {

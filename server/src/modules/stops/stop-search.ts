@@ -1,0 +1,71 @@
+import { desc } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+
+import type { Database } from '../../db/client.ts';
+import { stops } from '../../db/schema/stops.ts';
+import {
+  parseQuery,
+  rateMatch,
+  rateTypoMatch,
+  toSearchableName,
+  type SearchableName,
+} from './name-matching.ts';
+import { toStop, type StopRow } from './stop-row.ts';
+import type { Stop } from './stops-schemas.ts';
+
+const RESULT_COUNT = 10;
+const MIN_MATCH_COUNT_WITHOUT_TYPOS = 3;
+const INDEX_TTL_MS = 5 * 60_000;
+
+type IndexEntry = SearchableName & { row: StopRow };
+
+/** A stop of an interchange is listed only under a name of its own, and only once. */
+async function loadIndex(database: Database): Promise<IndexEntry[]> {
+  // PostgreSQL sorts nulls first in descending order, so an interchange precedes its stops.
+  const rows = await database
+    .select()
+    .from(stops)
+    .orderBy(desc(stops.parentStopId), desc(stops.weight), stops.stopId);
+  const entries = new Map<string, IndexEntry>();
+  for (const row of rows) {
+    const key = `${row.parentStopId ?? row.stopId} ${row.searchName}`;
+    if (!entries.has(key)) entries.set(key, { row, ...toSearchableName(row.searchName) });
+  }
+  return [...entries.values()];
+}
+
+function rankMatches(index: IndexEntry[], rate: (name: SearchableName) => number): StopRow[] {
+  return index
+    .filter((entry) => rate(entry) > 0)
+    .map((entry) => ({ row: entry.row, score: rate(entry) * entry.row.weight }))
+    .sort((first, second) => second.score - first.score)
+    .slice(0, RESULT_COUNT)
+    .map(({ row }) => row);
+}
+
+/**
+ * Searches a copy of the table in memory, because trigrams miss typos in short names ("Tgeel").
+ * A running server picks up a new import within INDEX_TTL_MS.
+ */
+export function createStopSearch(database: Database): (text: string) => Promise<Stop[]> {
+  const indexCache = new LRUCache<'index', IndexEntry[]>({
+    max: 1,
+    ttl: INDEX_TTL_MS,
+    allowStale: true,
+    fetchMethod: () => loadIndex(database),
+  });
+
+  return async (text) => {
+    const query = parseQuery(text);
+    if (query.words.length === 0) return [];
+    const index = await indexCache.forceFetch('index');
+    if (index.length === 0) indexCache.clear();
+
+    const matches = rankMatches(index, (name) => rateMatch(name, query));
+    const typoMatches =
+      matches.length < MIN_MATCH_COUNT_WITHOUT_TYPOS
+        ? rankMatches(index, (name) => rateTypoMatch(name, query))
+        : [];
+    return [...new Set([...matches, ...typoMatches])].slice(0, RESULT_COUNT).map(toStop);
+  };
+}
