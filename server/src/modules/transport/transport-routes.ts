@@ -1,13 +1,21 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
+import { bodyLimit } from 'hono/body-limit';
 
+import type { Dependencies } from '../../app.ts';
 import {
-  booleanParameter,
   createNumberParameter,
   createTextParameter,
   describeResponses,
-  instantParameter,
   languageParameter,
 } from '../../lib/api-schemas.ts';
+import { ApiError } from '../../lib/errors.ts';
+import { sendCompressedJson } from '../../lib/response-cache.ts';
+import { createRouter } from '../../lib/router.ts';
+import { createBoardService, MAX_CARD_DEPARTURE_COUNT } from './board-service.ts';
+import { createDisruptionService } from './disruption-service.ts';
+import { journeyQuerySchema, parseJourneySearch, stopIdParameter } from './journey-query.ts';
+import { createJourneyService } from './journey-service.ts';
+import { createTransportContext } from './transport-context.ts';
 import {
   boardSchema,
   disruptionListSchema,
@@ -16,41 +24,41 @@ import {
   tripSchema,
 } from './transport-schemas.ts';
 
+const MAX_BODY_BYTES = 64 * 1024;
+
 const languageQuery = z.object({ lang: languageParameter });
 
-export const departuresRoute = createRoute({
+const departuresRoute = createRoute({
   method: 'get',
   path: '/transport/stops/{stopId}/departures',
   operationId: 'getDepartures',
   request: {
-    params: z.object({ stopId: z.string().regex(/^\d{1,12}$/) }),
-    query: languageQuery.extend({ limit: createNumberParameter('integer', 1, 20).optional() }),
+    params: z.object({ stopId: stopIdParameter }),
+    query: languageQuery.extend({
+      limit: createNumberParameter('integer', 1, MAX_CARD_DEPARTURE_COUNT).optional(),
+    }),
   },
   responses: describeResponses('Departures in the next 60 minutes', boardSchema),
 });
 
-export const journeysRoute = createRoute({
+const journeysRoute = createRoute({
   method: 'get',
   path: '/transport/journeys',
   operationId: 'searchJourneys',
-  request: {
-    query: languageQuery.extend({
-      from: z.string().openapi({ description: 'A stop id or "lat,lng"' }),
-      to: z.string().openapi({ description: 'A stop id or "lat,lng"' }),
-      departAt: instantParameter.optional(),
-      arriveBy: instantParameter.optional(),
-      products: z.string().optional().openapi({ description: 'Comma-separated; default all' }),
-      stepFree: booleanParameter.optional(),
-      cursor: createTextParameter(2000).optional(),
-    }),
-  },
+  request: { query: journeyQuerySchema },
   responses: describeResponses('Up to 5 journeys', journeyPageSchema),
 });
 
-export const refreshJourneyRoute = createRoute({
+const refreshJourneyRoute = createRoute({
   method: 'post',
   path: '/transport/journeys/refresh',
   operationId: 'refreshJourney',
+  middleware: bodyLimit({
+    maxSize: MAX_BODY_BYTES,
+    onError: () => {
+      throw new ApiError('PAYLOAD_TOO_LARGE', `body: expected at most ${MAX_BODY_BYTES} bytes`);
+    },
+  }),
   request: {
     body: {
       required: true,
@@ -64,7 +72,7 @@ export const refreshJourneyRoute = createRoute({
   responses: describeResponses('The journey with current times', refreshedJourneySchema),
 });
 
-export const tripRoute = createRoute({
+const tripRoute = createRoute({
   method: 'get',
   path: '/transport/trips/{tripId}',
   operationId: 'getTrip',
@@ -72,10 +80,43 @@ export const tripRoute = createRoute({
   responses: describeResponses("A vehicle's stops and route", tripSchema),
 });
 
-export const disruptionsRoute = createRoute({
+const disruptionsRoute = createRoute({
   method: 'get',
   path: '/transport/disruptions',
   operationId: 'getDisruptions',
   request: { query: languageQuery },
   responses: describeResponses('Current disruptions', disruptionListSchema),
 });
+
+export function createTransportRoutes(dependencies: Dependencies): OpenAPIHono {
+  const transportContext = createTransportContext(dependencies);
+  const { getBoard, getCard } = createBoardService(transportContext);
+  const { searchJourneys, refreshJourney, getTrip } = createJourneyService(transportContext);
+  const { getDisruptions } = createDisruptionService(transportContext);
+
+  return createRouter()
+    .openapi(departuresRoute, async (context) => {
+      const { stopId } = context.req.valid('param');
+      const { lang, limit } = context.req.valid('query');
+      const board = await (limit ? getCard(stopId, lang, limit) : getBoard(stopId, lang));
+      return sendCompressedJson(context, board);
+    })
+    .openapi(journeysRoute, async (context) => {
+      const query = context.req.valid('query');
+      const page = await searchJourneys(parseJourneySearch(query), query.lang);
+      return sendCompressedJson(context, page);
+    })
+    .openapi(refreshJourneyRoute, async (context) => {
+      const { refreshToken, lang } = context.req.valid('json');
+      return sendCompressedJson(context, await refreshJourney(refreshToken, lang));
+    })
+    .openapi(tripRoute, async (context) => {
+      const { tripId } = context.req.valid('param');
+      const { lang } = context.req.valid('query');
+      return sendCompressedJson(context, await getTrip(tripId, lang));
+    })
+    .openapi(disruptionsRoute, async (context) => {
+      const { lang } = context.req.valid('query');
+      return sendCompressedJson(context, await getDisruptions(lang));
+    });
+}

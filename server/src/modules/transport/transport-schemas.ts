@@ -124,6 +124,7 @@ export const disruptionListSchema = z
   .openapi('DisruptionList');
 
 export type Vehicle = z.infer<typeof vehicleSchema>;
+export type StopEvent = z.infer<z.ZodObject<typeof stopEventShape>>;
 export type Departure = z.infer<typeof departureSchema>;
 export type Board = z.infer<typeof boardSchema>;
 export type Stopover = z.infer<typeof stopoverSchema>;

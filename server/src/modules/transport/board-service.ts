@@ -1,0 +1,76 @@
+import type { Language } from '../../lib/api-schemas.ts';
+import {
+  compressJson,
+  createResponseCache,
+  type CompressedJson,
+} from '../../lib/response-cache.ts';
+import { assertStopExists, describeSource, type TransportContext } from './transport-context.ts';
+import type { Board } from './transport-schemas.ts';
+import { fetchDepartures } from './vbb/gateway.ts';
+import { ReservedQuotaError } from './vbb/quota.ts';
+
+export const MAX_CARD_DEPARTURE_COUNT = 20;
+
+/** Station cards stop here, which keeps the rest of the quota for opened boards. */
+const CARD_QUOTA_PERCENT = 70;
+
+type CachedBoard = {
+  fullBoard: CompressedJson<Board>;
+  longestCard: Board;
+  cardsByLimit: Map<number, CompressedJson<Board>>;
+};
+
+type BoardService = {
+  getBoard: (stopId: string, language: Language) => Promise<CompressedJson<Board>>;
+  getCard: (stopId: string, language: Language, limit: number) => Promise<CompressedJson<Board>>;
+};
+
+function limitDepartures(board: Board, limit: number): Board {
+  return { ...board, departures: board.departures.slice(0, limit) };
+}
+
+export function createBoardService(context: TransportContext): BoardService {
+  const cache = createResponseCache<CachedBoard>({
+    isCacheableError: (error) => !(error instanceof ReservedQuotaError),
+  });
+
+  function getCachedBoard(
+    stopId: string,
+    language: Language,
+    quotaPercent?: number,
+  ): Promise<CachedBoard> {
+    return cache.getOrLoad(`${stopId} ${language}`, async () => {
+      const source = describeSource(context);
+      await assertStopExists(context, 'stopId', stopId);
+      const departures = await fetchDepartures(context.vbb, stopId, language, quotaPercent);
+      const board = { departures, ...source };
+      return {
+        fullBoard: compressJson(board),
+        longestCard: limitDepartures(board, MAX_CARD_DEPARTURE_COUNT),
+        cardsByLimit: new Map(),
+      };
+    });
+  }
+
+  return {
+    async getBoard(stopId, language) {
+      const { fullBoard } = await getCachedBoard(stopId, language).catch((error: unknown) => {
+        // This request joined the load of a card, and only the cards' share of the quota is used.
+        if (error instanceof ReservedQuotaError) return getCachedBoard(stopId, language);
+        throw error;
+      });
+      return fullBoard;
+    },
+
+    async getCard(stopId, language, limit) {
+      const { longestCard, cardsByLimit } = await getCachedBoard(
+        stopId,
+        language,
+        CARD_QUOTA_PERCENT,
+      );
+      const card = cardsByLimit.get(limit) ?? compressJson(limitDepartures(longestCard, limit));
+      cardsByLimit.set(limit, card);
+      return card;
+    },
+  };
+}

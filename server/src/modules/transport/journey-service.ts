@@ -1,0 +1,72 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { REGION_BOUNDS } from '../../city.ts';
+import type { Language } from '../../lib/api-schemas.ts';
+import { ApiError } from '../../lib/errors.ts';
+import { isInsideBounds } from '../../lib/geo.ts';
+import {
+  compressJson,
+  createResponseCache,
+  type CompressedJson,
+} from '../../lib/response-cache.ts';
+import { assertStopExists, describeSource, type TransportContext } from './transport-context.ts';
+import type { JourneyPage, RefreshedJourney, Trip } from './transport-schemas.ts';
+import { fetchJourneys, fetchRefreshedJourney, fetchTrip } from './vbb/gateway.ts';
+import type { JourneySearch } from './vbb/journey-search.ts';
+import { decodeToken } from './vbb/journey-token.ts';
+
+type Lookup<Key, Body> = (key: Key, language: Language) => Promise<CompressedJson<Body>>;
+
+type JourneyService = {
+  searchJourneys: Lookup<JourneySearch, JourneyPage>;
+  refreshJourney: Lookup<string, RefreshedJourney>;
+  getTrip: Lookup<string, Trip>;
+};
+
+function createCachedLookup<Key, Body>(
+  load: (key: Key, language: Language) => Promise<Body>,
+): Lookup<Key, Body> {
+  const cache = createResponseCache<CompressedJson<Body>>();
+  return (key, language) =>
+    cache.getOrLoad(JSON.stringify([key, language]), () => load(key, language).then(compressJson));
+}
+
+/** Refuses, without spending quota, the searches that VBB would refuse. */
+async function assertSearchable(context: TransportContext, search: JourneySearch): Promise<void> {
+  for (const parameterName of ['from', 'to'] as const) {
+    const end = search[parameterName];
+    if (typeof end === 'string') {
+      await assertStopExists(context, parameterName, end);
+    } else if (!isInsideBounds(end, REGION_BOUNDS)) {
+      throw new ApiError('NO_STOP_NEARBY', `${parameterName}: outside Berlin and Brandenburg`);
+    }
+  }
+  if (isDeepStrictEqual(search.from, search.to)) {
+    throw new ApiError('SAME_ORIGIN_AND_DESTINATION', 'from and to are identical');
+  }
+}
+
+export function createJourneyService(context: TransportContext): JourneyService {
+  return {
+    searchJourneys: createCachedLookup(async (search, language) => {
+      const source = describeSource(context);
+      await assertSearchable(context, search);
+      return { ...(await fetchJourneys(context.vbb, search, language)), ...source };
+    }),
+
+    refreshJourney: createCachedLookup(async (refreshToken, language) => {
+      const source = describeSource(context);
+      const token = decodeToken(refreshToken);
+      const journey = token && (await fetchRefreshedJourney(context.vbb, token, language));
+      if (!journey) throw new ApiError('JOURNEY_EXPIRED', 'refreshToken: expired; search again');
+      return { journey, ...source };
+    }),
+
+    getTrip: createCachedLookup(async (tripId, language) => {
+      const source = describeSource(context);
+      const trip = await fetchTrip(context.vbb, tripId, language);
+      if (!trip) throw new ApiError('TRIP_NOT_FOUND', 'tripId: unknown or expired');
+      return { ...trip, ...source };
+    }),
+  };
+}

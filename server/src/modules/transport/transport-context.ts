@@ -1,0 +1,45 @@
+import { eq } from 'drizzle-orm';
+
+import type { Dependencies } from '../../app.ts';
+import type { Database } from '../../db/client.ts';
+import { stops } from '../../db/schema/stops.ts';
+import { ApiError } from '../../lib/errors.ts';
+import { createVbbClient } from './vbb/client.ts';
+import type { Vbb } from './vbb/gateway.ts';
+import { createQuota } from './vbb/quota.ts';
+
+/** What the transport services share. */
+export type TransportContext = { database: Database; vbb: Vbb; sourceName: string };
+
+export function createTransportContext(dependencies: Dependencies): TransportContext {
+  const { config, database, logger, transportSource } = dependencies;
+  const consumeQuota = createQuota(database, config);
+  const client = createVbbClient({ config, consumeQuota, fetch: transportSource.fetch });
+  const vbb: Vbb = {
+    send: (request) =>
+      client(request).catch((error: unknown) => {
+        if (error instanceof ApiError) logger.warn({ cause: error.message }, 'VBB request failed');
+        throw error;
+      }),
+    reportProblem: (problem) => logger.warn({ problem }, 'VBB record rejected'),
+  };
+  return { database, vbb, sourceName: transportSource.sourceName };
+}
+
+/** Call this before the VBB request, so that `fetchedAt` never understates the age of the data. */
+export function describeSource({ sourceName }: TransportContext): {
+  fetchedAt: string;
+  sourceName: string;
+} {
+  return { fetchedAt: new Date().toISOString(), sourceName };
+}
+
+/** Keeps an unknown id from spending quota. */
+export async function assertStopExists(
+  { database }: TransportContext,
+  parameterName: string,
+  stopId: string,
+): Promise<void> {
+  const stopCount = await database.$count(stops, eq(stops.stopId, stopId));
+  if (stopCount === 0) throw new ApiError('STOP_NOT_FOUND', `${parameterName}: unknown stop`);
+}

@@ -1,0 +1,72 @@
+import { sql } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+
+import { TIME_ZONE } from '../../../city.ts';
+import type { VbbConfig } from '../../../config.ts';
+import type { Database } from '../../../db/client.ts';
+import { vbbRequestCounts } from '../../../db/schema/transport.ts';
+import { ApiError } from '../../../lib/errors.ts';
+
+const HOURLY_LIMITS = {
+  departureBoard: { demo: 65, private: 300, public: 1200 },
+  trip: { demo: 65, private: 60, public: 600 },
+  recon: { demo: 65, private: 60, public: 600 },
+  journeyDetail: { demo: 65, private: 60, public: 600 },
+  himsearch: { demo: 12, private: 30, public: 60 },
+};
+
+/** Each period's limit as a multiple of the hourly limit. */
+const PERIOD_FACTORS = { hour: 1, day: 12, month: 12 * 20, year: 12 * 20 * 10 };
+const PERIODS = vbbRequestCounts.period.enumValues;
+
+export type VbbService = keyof typeof HOURLY_LIMITS;
+
+/** A request with a `quotaPercent` below 100 was refused; one with 100 may still be granted. */
+export class ReservedQuotaError extends ApiError {}
+
+/** Counts one request, or throws if that would exceed `quotaPercent` of any period's limit. */
+export type ConsumeQuota = (service: VbbService, quotaPercent: number) => Promise<void>;
+
+export function createQuota(database: Database, config: VbbConfig): ConsumeQuota {
+  return (service, quotaPercent) =>
+    // The upsert locks the counters until the transaction ends, and throwing rolls it back.
+    database.transaction(async (transaction) => {
+      const now = DateTime.now().setZone(TIME_ZONE);
+      const counters = await transaction
+        .insert(vbbRequestCounts)
+        .values(
+          PERIODS.map((period) => ({
+            service,
+            period,
+            periodStart: now.startOf(period).toJSDate(),
+            requestCount: 1,
+          })),
+        )
+        .onConflictDoUpdate({
+          target: [vbbRequestCounts.service, vbbRequestCounts.period, vbbRequestCounts.periodStart],
+          set: { requestCount: sql`${vbbRequestCounts.requestCount} + 1` },
+        })
+        .returning();
+
+      const hourlyLimit = HOURLY_LIMITS[service][config.VBB_TIER] * config.VBB_QUOTA_MULTIPLIER;
+      const resetTimes = counters
+        .filter(
+          ({ period, requestCount }) =>
+            requestCount > (hourlyLimit * PERIOD_FACTORS[period] * quotaPercent) / 100,
+        )
+        .map(({ period }) =>
+          now
+            .startOf(period)
+            .plus({ [period]: 1 })
+            .toMillis(),
+        );
+      if (resetTimes.length === 0) return;
+
+      const QuotaError = quotaPercent < 100 ? ReservedQuotaError : ApiError;
+      throw new QuotaError(
+        'QUOTA_EXHAUSTED',
+        `${quotaPercent}% of the VBB quota for ${service} is used`,
+        Math.ceil((Math.max(...resetTimes) - now.toMillis()) / 1000),
+      );
+    });
+}
