@@ -9,6 +9,7 @@ import { createRateLimit } from './lib/rate-limit.ts';
 import { createRequestLog } from './lib/request-log.ts';
 import { createRouter } from './lib/router.ts';
 import { createHealthRoutes } from './modules/health/health-routes.ts';
+import { createPlacesRoutes } from './modules/places/places-routes.ts';
 import { createStopsRoutes } from './modules/stops/stops-routes.ts';
 import { createTransportRoutes } from './modules/transport/transport-routes.ts';
 
@@ -38,6 +39,7 @@ export function createApp(dependencies: Dependencies): OpenAPIHono {
   app.use(createRateLimit(config.RATE_LIMIT_PER_MINUTE, config.TRUSTED_PROXY_COUNT));
   app.use('/transport/journeys', createRateLimit(journeyRateLimit, config.TRUSTED_PROXY_COUNT));
   app.route('/', createStopsRoutes(database));
+  app.route('/', createPlacesRoutes(database));
   app.route('/', createTransportRoutes(dependencies));
 
   app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Spreeline API', version: '1' } });

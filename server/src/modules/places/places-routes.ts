@@ -1,5 +1,7 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
 
+import type { Database } from '../../db/client.ts';
 import {
   booleanParameter,
   createNumberParameter,
@@ -7,9 +9,12 @@ import {
   pointParameters,
   searchParameters,
 } from '../../lib/api-schemas.ts';
+import { createRouter } from '../../lib/router.ts';
+import { findNearbyPlaces } from './nearby-places.ts';
 import { nearbyPlaceSchema, placeCategorySchema, placeMatchSchema } from './places-schemas.ts';
+import { searchPlaces } from './search-places.ts';
 
-export const nearbyPlacesRoute = createRoute({
+const nearbyPlacesRoute = createRoute({
   method: 'get',
   path: '/places',
   operationId: 'findNearbyPlaces',
@@ -24,13 +29,27 @@ export const nearbyPlacesRoute = createRoute({
   responses: describeResponses('Up to 100 places, nearest first', z.array(nearbyPlaceSchema)),
 });
 
-export const searchPlacesRoute = createRoute({
+const searchPlacesRoute = createRoute({
   method: 'get',
   path: '/places/search',
   operationId: 'searchPlaces',
   request: { query: searchParameters },
   responses: describeResponses(
-    'Matching addresses, streets and places, best first',
+    'Up to 20 matching addresses, streets and places, best first',
     z.object({ places: z.array(placeMatchSchema) }),
   ),
 });
+
+export function createPlacesRoutes(database: Database): OpenAPIHono {
+  const router = createRouter();
+  router.use('/places/*', compress());
+  return router
+    .openapi(nearbyPlacesRoute, async (context) => {
+      const places = await findNearbyPlaces(database, context.req.valid('query'), new Date());
+      return context.json(places, 200);
+    })
+    .openapi(searchPlacesRoute, async (context) => {
+      const places = await searchPlaces(database, context.req.valid('query').query);
+      return context.json({ places }, 200);
+    });
+}
