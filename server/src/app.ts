@@ -8,7 +8,9 @@ import { ApiError } from './lib/errors.ts';
 import { createRateLimit } from './lib/rate-limit.ts';
 import { createRequestLog } from './lib/request-log.ts';
 import { createRouter } from './lib/router.ts';
+import { createFeedRoutes } from './modules/feed/feed-routes.ts';
 import { createHealthRoutes } from './modules/health/health-routes.ts';
+import { createImagesRoutes } from './modules/images/images-routes.ts';
 import { createPlacesRoutes } from './modules/places/places-routes.ts';
 import { createStopsRoutes } from './modules/stops/stops-routes.ts';
 import { createTransportRoutes } from './modules/transport/transport-routes.ts';
@@ -40,6 +42,8 @@ export function createApp(dependencies: Dependencies): OpenAPIHono {
   app.use('/transport/journeys', createRateLimit(journeyRateLimit, config.TRUSTED_PROXY_COUNT));
   app.route('/', createStopsRoutes(database));
   app.route('/', createPlacesRoutes(database));
+  app.route('/', createFeedRoutes(database));
+  app.route('/', createImagesRoutes(database));
   app.route('/', createTransportRoutes(dependencies));
 
   app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Spreeline API', version: '1' } });

@@ -1,0 +1,54 @@
+import { gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.ts';
+import { feedRecords } from '../../db/schema/feed.ts';
+import type { Language } from '../../lib/api-schemas.ts';
+import type { FeedPage, ItemVersion, ItineraryVersion, RecordVersion } from './feed-schemas.ts';
+
+const PAGE_SIZE = 500;
+const INITIAL_CURSOR = new Date(0).toISOString();
+
+/**
+ * A client without a cursor has nothing to remove, so it skips the accumulated tombstones.
+ * The newest row is always included, which moves its cursor past them.
+ */
+function getPageCondition(since: string | undefined): SQL | undefined {
+  if (since) return gt(feedRecords.updatedAt, new Date(since));
+  const isNewestRow = sql`${feedRecords.updatedAt} = (SELECT max(updated_at) FROM ${feedRecords})`;
+  return or(isNotNull(feedRecords.hash), isNewestRow);
+}
+
+/** Reads with a single statement, so that the page and its cursor come from one snapshot. */
+export async function getFeedPage(
+  database: Database,
+  since: string | undefined,
+  language: Language,
+): Promise<FeedPage> {
+  const { id, kind, updatedAt, en, de } = feedRecords;
+  const version = sql<RecordVersion | null>`coalesce(${feedRecords[language]}, ${en}, ${de})`;
+  const rows = await database
+    .select({ id, kind, updatedAt, version })
+    .from(feedRecords)
+    .where(getPageCondition(since))
+    .orderBy(updatedAt)
+    .limit(PAGE_SIZE + 1);
+
+  const page: FeedPage = {
+    items: [],
+    itineraries: [],
+    removedIds: [],
+    cursor: since ?? INITIAL_CURSOR,
+    hasMore: rows.length > PAGE_SIZE,
+  };
+  for (const row of rows.slice(0, PAGE_SIZE)) {
+    page.cursor = row.updatedAt.toISOString();
+    if (!row.version) {
+      page.removedIds.push(row.id);
+    } else if (row.kind === 'item') {
+      page.items.push({ ...(row.version as ItemVersion), updatedAt: page.cursor });
+    } else {
+      page.itineraries.push({ ...(row.version as ItineraryVersion), updatedAt: page.cursor });
+    }
+  }
+  return page;
+}

@@ -1,0 +1,136 @@
+import { createHash } from 'node:crypto';
+
+import { and, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
+
+import type { Database, Transaction } from '../../db/client.ts';
+import { feedClock, feedRecords } from '../../db/schema/feed.ts';
+import type { RecordKind, RecordVersion } from './feed-schemas.ts';
+
+export type FeedRecord = {
+  id: string;
+  kind: RecordKind;
+  en?: RecordVersion;
+  de?: RecordVersion;
+  /** `removeExpiredRecords` removes the record from this instant on. */
+  expiresAt?: Date;
+};
+
+export type FeedChanges = {
+  addedIds: string[];
+  changedIds: string[];
+  removedIds: string[];
+  /** Not written, because another origin has published the same id. */
+  conflictingIds: string[];
+  /** How many records the origin had before the write. */
+  previousCount: number;
+};
+
+type Row = Omit<typeof feedRecords.$inferInsert, 'updatedAt'>;
+
+const INSERT_BATCH_SIZE = 500;
+const ROW_IDENTITY = { id: feedRecords.id, origin: feedRecords.origin, kind: feedRecords.kind };
+
+/** Returns the latest `updatedAt`. The row stays locked until the transaction ends. */
+async function lockClock(transaction: Transaction): Promise<number> {
+  const [clock] = await transaction
+    .insert(feedClock)
+    .values({ id: 1, lastUpdatedAt: new Date(0) })
+    .onConflictDoUpdate({ target: feedClock.id, set: { id: 1 } })
+    .returning();
+  return clock?.lastUpdatedAt.getTime() ?? 0;
+}
+
+/**
+ * Gives each row its own millisecond after `clockMs`. Writers hold the clock's lock until they
+ * commit, so a row never becomes visible behind a cursor that a client already has.
+ */
+async function writeRows(transaction: Transaction, rows: Row[], clockMs: number): Promise<void> {
+  if (rows.length === 0) return;
+
+  const firstMs = Math.max(Date.now(), clockMs + 1);
+  const stampedRows = rows.map((row, index) => ({ ...row, updatedAt: new Date(firstMs + index) }));
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await transaction
+      .insert(feedRecords)
+      .values(stampedRows.slice(offset, offset + INSERT_BATCH_SIZE))
+      .onConflictDoUpdate({
+        target: feedRecords.id,
+        set: {
+          origin: sql`excluded.origin`,
+          kind: sql`excluded.kind`,
+          hash: sql`excluded.hash`,
+          en: sql`excluded.en`,
+          de: sql`excluded.de`,
+          expiresAt: sql`excluded.expires_at`,
+          updatedAt: sql`excluded.updated_at`,
+        },
+      });
+  }
+  await transaction.update(feedClock).set({ lastUpdatedAt: new Date(firstMs + rows.length - 1) });
+}
+
+function hashRecord(record: FeedRecord): string {
+  return createHash('sha256').update(JSON.stringify(record)).digest('base64');
+}
+
+/**
+ * Writes the new and changed `records` of one origin: the editors, or one imported source.
+ * With `removeAbsent`, the origin's other records become tombstones.
+ */
+export async function writeRecords(
+  transaction: Transaction,
+  origin: string,
+  records: FeedRecord[],
+  { removeAbsent }: { removeAbsent: boolean },
+): Promise<FeedChanges> {
+  const clockMs = await lockClock(transaction);
+  const ids = new Set(records.map((record) => record.id));
+  const hasSubmittedId = sql`${feedRecords.id} = ANY(${sql.param([...ids])})`;
+  const storedRows = await transaction
+    .select({ ...ROW_IDENTITY, hash: feedRecords.hash })
+    .from(feedRecords)
+    .where(and(isNotNull(feedRecords.hash), or(eq(feedRecords.origin, origin), hasSubmittedId)));
+  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+  const ownRows = storedRows.filter((row) => row.origin === origin);
+
+  const tombstones = ownRows
+    .filter((row) => removeAbsent && !ids.has(row.id))
+    .map((row) => ({ ...row, hash: null }));
+  const changes: FeedChanges = {
+    addedIds: [],
+    changedIds: [],
+    removedIds: tombstones.map((row) => row.id),
+    conflictingIds: [],
+    previousCount: ownRows.length,
+  };
+  const rows: Row[] = [];
+  for (const record of records) {
+    const storedRow = storedRowsById.get(record.id);
+    const hash = hashRecord(record);
+    if (storedRow && storedRow.origin !== origin) {
+      changes.conflictingIds.push(record.id);
+    } else if (storedRow?.hash !== hash) {
+      (storedRow ? changes.changedIds : changes.addedIds).push(record.id);
+      rows.push({ ...record, origin, hash });
+    }
+  }
+  await writeRows(transaction, [...rows, ...tombstones], clockMs);
+  return changes;
+}
+
+/** Returns how many records were removed. */
+export function removeExpiredRecords(database: Database): Promise<number> {
+  return database.transaction(async (transaction) => {
+    const clockMs = await lockClock(transaction);
+    const tombstones = await transaction
+      .select(ROW_IDENTITY)
+      .from(feedRecords)
+      .where(lte(feedRecords.expiresAt, new Date()));
+    await writeRows(transaction, tombstones, clockMs);
+    return tombstones.length;
+  });
+}
+
+export function summarizeChanges({ addedIds, changedIds, removedIds }: FeedChanges): string {
+  return `${addedIds.length} added, ${changedIds.length} changed, ${removedIds.length} removed`;
+}

@@ -1,0 +1,201 @@
+import { z } from 'zod';
+
+import { CITY_BOUNDS, DISTRICTS } from '../../city.ts';
+import { isInsideBounds } from '../../lib/geo.ts';
+import {
+  ERAS,
+  ESSENTIAL_CATEGORIES,
+  EVENT_CATEGORIES,
+  ITINERARY_THEMES,
+  NEWS_CATEGORIES,
+  TAGS,
+  VENUE_SUBCATEGORIES,
+} from '../feed/taxonomy.ts';
+import { getEndOfDay } from './berlin-time.ts';
+import type { ImageReference, ItemEntry, ItemFacts, ItineraryFacts } from './content-types.ts';
+import {
+  createChoiceField,
+  createIntegerField,
+  createListField,
+  createTextField,
+  dateField,
+  idField,
+  latitudeField,
+  longitudeField,
+  MAX_TEASER_LENGTH,
+  MAX_TITLE_LENGTH,
+  openingHoursField,
+  webUrlField,
+} from './field-schemas.ts';
+import { createFieldsSchema } from './yaml-fields.ts';
+
+const MAX_STOP_COUNT = 20;
+
+function addProblem(context: z.RefinementCtx, field: string, message: string): void {
+  context.addIssue({ code: 'custom', path: [field], message });
+}
+
+const altTextField = createTextField(300).optional();
+const imageField: z.ZodType<ImageReference> = z.preprocess(
+  (value) => (typeof value === 'string' ? { file: value } : value),
+  createFieldsSchema({
+    file: createTextField(200),
+    credit: createTextField(200).optional(),
+    alt: z
+      .preprocess(
+        (value) => (typeof value === 'string' ? { en: value, de: value } : value),
+        createFieldsSchema({ en: altTextField, de: altTextField }),
+      )
+      .optional(),
+  }),
+);
+
+const imagesField = createListField(imageField, 10).default([]);
+const instantField = dateField.transform(({ dateTime }) => dateTime.toJSDate());
+const linkedPlacesField = createListField(idField, 20);
+const yearField = createIntegerField(1, 2199);
+
+const commonFields = {
+  district: createChoiceField(DISTRICTS).optional(),
+  lat: latitudeField.optional(),
+  lng: longitudeField.optional(),
+  address: createTextField(200).optional(),
+  openingHours: openingHoursField.optional(),
+  tags: createListField(createChoiceField(TAGS), TAGS.length).default([]),
+  images: imagesField,
+  sourceName: createTextField(120),
+  sourceUrl: webUrlField,
+  publishedAt: instantField,
+};
+
+export function checkPosition(
+  { district, lat, lng }: Pick<ItemFacts, 'district' | 'lat' | 'lng'>,
+  context: z.RefinementCtx,
+): void {
+  if (lat === undefined || lng === undefined) {
+    if (lat !== lng) addProblem(context, lat ? 'lng' : 'lat', 'expected both lat and lng');
+  } else if (district && !isInsideBounds({ lat, lng }, CITY_BOUNDS)) {
+    addProblem(context, 'lat', `expected a position in ${district}, found one outside Berlin`);
+  }
+}
+
+function createArticleSchema(categories: readonly string[]): z.ZodType<ItemFacts> {
+  return createFieldsSchema({
+    category: createChoiceField(categories),
+    ...commonFields,
+  }).superRefine(checkPosition);
+}
+
+const subcategoriesByCategory = new Map<string, readonly string[]>(
+  Object.entries(VENUE_SUBCATEGORIES),
+);
+
+const venueSchema = createFieldsSchema({
+  category: createChoiceField([...subcategoriesByCategory.keys()]),
+  subcategory: createChoiceField(Object.values(VENUE_SUBCATEGORIES).flat()).optional(),
+  ...commonFields,
+  district: createChoiceField(DISTRICTS),
+  lat: latitudeField,
+  lng: longitudeField,
+})
+  .superRefine(checkPosition)
+  .superRefine(({ category, subcategory }, context) => {
+    const subcategories = subcategoriesByCategory.get(category) ?? [];
+    if (subcategory && !subcategories.includes(subcategory)) {
+      const message = `expected one of ${subcategories.join(', ')} for ${category}, found "${subcategory}"`;
+      addProblem(context, 'subcategory', message);
+    }
+  });
+
+const weekendPickSchema = createFieldsSchema({
+  category: createChoiceField(EVENT_CATEGORIES),
+  ...commonFields,
+  startsAt: dateField.optional(),
+  endsAt: dateField.optional(),
+  linkedPlaceIds: linkedPlacesField.optional(),
+})
+  .superRefine(checkPosition)
+  .transform(({ startsAt: start, endsAt: end, ...facts }, context): ItemFacts => {
+    if (start && facts.openingHours && !end) {
+      addProblem(context, 'endsAt', 'expected a date, because startsAt and openingHours are set');
+    }
+    // A start date without a time and without an end is an all-day event.
+    const last = end ?? (start?.hasTime ? undefined : start);
+    const startsAt = start?.dateTime.toJSDate();
+    const endsAt = last && (last.hasTime ? last.dateTime.toJSDate() : getEndOfDay(last.dateTime));
+    if (startsAt && endsAt && endsAt <= startsAt) {
+      addProblem(context, 'endsAt', 'expected a date and time after startsAt');
+    }
+    return { ...facts, startsAt, endsAt };
+  });
+
+const eventSchema = weekendPickSchema.superRefine(({ startsAt, openingHours }, context) => {
+  if (!startsAt && !openingHours) {
+    addProblem(context, 'startsAt', 'expected a date, or openingHours for a regular event');
+  }
+});
+
+const storySchema = createFieldsSchema({
+  category: createChoiceField(['history']).default('history'),
+  ...commonFields,
+  era: createChoiceField(ERAS),
+  year: yearField.optional(),
+  endYear: yearField.optional(),
+  linkedPlaceIds: linkedPlacesField.min(1, { error: 'expected at least one venue id' }),
+  sources: createListField(
+    createFieldsSchema({ name: createTextField(200), url: webUrlField }),
+    20,
+  ).optional(),
+})
+  .superRefine(checkPosition)
+  .superRefine(({ year, endYear }, context) => {
+    if (endYear !== undefined && (year === undefined || endYear < year)) {
+      addProblem(context, 'endYear', 'expected year to be set, and endYear not before it');
+    }
+  });
+
+export const ITEM_SCHEMAS: Record<ItemEntry['type'], z.ZodType<ItemFacts>> = {
+  news: createArticleSchema(NEWS_CATEGORIES),
+  essential: createArticleSchema(ESSENTIAL_CATEGORIES),
+  venue: venueSchema,
+  event: eventSchema,
+  weekend_pick: weekendPickSchema,
+  history_story: storySchema,
+};
+
+const stopSchema = createFieldsSchema({
+  placeId: idField.optional(),
+  name: createTextField(MAX_TITLE_LENGTH).optional(),
+  lat: latitudeField.optional(),
+  lng: longitudeField.optional(),
+  stayMinutes: createIntegerField(0, 720),
+}).transform(({ placeId, name, lat, lng, stayMinutes }, context) => {
+  if (placeId && !name && !lat && !lng) return { placeId, stayMinutes };
+  if (!placeId && name && lat && lng) return { name, lat, lng, stayMinutes };
+  context.addIssue('expected either placeId, or name, lat and lng');
+  return z.NEVER;
+});
+
+export const itinerarySchema: z.ZodType<ItineraryFacts> = createFieldsSchema({
+  theme: createChoiceField(ITINERARY_THEMES),
+  stops: createListField(stopSchema, MAX_STOP_COUNT).min(1, {
+    error: 'expected at least one stop',
+  }),
+  images: imagesField,
+  publishedAt: instantField.optional(),
+});
+
+const summaryFields = {
+  title: createTextField(MAX_TITLE_LENGTH),
+  teaser: createTextField(MAX_TEASER_LENGTH),
+};
+
+export const itemFrontMatterSchema = createFieldsSchema({
+  ...summaryFields,
+  priceNote: createTextField(200).optional(),
+});
+
+export const itineraryFrontMatterSchema = createFieldsSchema({
+  ...summaryFields,
+  stopNotes: createListField(createTextField(500).optional(), MAX_STOP_COUNT).optional(),
+});

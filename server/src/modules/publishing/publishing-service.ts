@@ -1,0 +1,64 @@
+import { join } from 'node:path';
+
+import type { Database } from '../../db/client.ts';
+import { writeRecords, type FeedChanges } from '../feed/feed-writer.ts';
+import { storeImage, type ImageUrls } from '../images/image-service.ts';
+import { buildRecords } from './build-records.ts';
+import type { Content } from './content-types.ts';
+import { getHoldBackDate } from './load-content.ts';
+
+export const MASS_REMOVAL_FLAG = 'allow-mass-removal';
+
+const EDITORS_ORIGIN = 'editors';
+const MAX_REMOVED_COUNT = 5;
+const MAX_REMOVED_SHARE = 1 / 5;
+
+type PublishOptions = { origin?: string; allowMassRemoval?: boolean };
+type PublishResult = FeedChanges & { heldBackIds: string[] };
+
+async function storeImages(
+  database: Database,
+  { entries, imagesDirectory }: Content,
+): Promise<Map<string, ImageUrls>> {
+  const fileNames = new Set(entries.flatMap(({ facts }) => facts.images.map(({ file }) => file)));
+  const urlsByFileName = new Map<string, ImageUrls>();
+  for (const fileName of fileNames) {
+    urlsByFileName.set(fileName, await storeImage(database, join(imagesDirectory, fileName)));
+  }
+  return urlsByFileName;
+}
+
+function rejectMassRemoval({
+  removedIds: { length: removedCount },
+  previousCount,
+}: FeedChanges): void {
+  if (removedCount <= Math.max(MAX_REMOVED_COUNT, previousCount * MAX_REMOVED_SHARE)) return;
+  throw new Error(
+    `Nothing was published: this directory would remove ${removedCount} of ${previousCount} items. ` +
+      `Check the path, or pass --${MASS_REMOVAL_FLAG} if that is intended.`,
+  );
+}
+
+/** Makes the origin's part of the feed equal to `content`, in one transaction. */
+export async function publishContent(
+  database: Database,
+  content: Content,
+  { origin = EDITORS_ORIGIN, allowMassRemoval = false }: PublishOptions = {},
+): Promise<PublishResult> {
+  const heldBackIds = new Set(content.entries.filter(getHoldBackDate).map(({ id }) => id));
+  const entries = content.entries.filter(({ id }) => !heldBackIds.has(id));
+  // No client knows an image's name before a record refers to it, so the slow conversion can
+  // run before the transaction that locks the feed.
+  const urlsByFileName = await storeImages(database, { ...content, entries });
+  const records = await buildRecords(database, entries, urlsByFileName);
+
+  return database.transaction(async (transaction) => {
+    const changes = await writeRecords(transaction, origin, records, { removeAbsent: true });
+    if (changes.conflictingIds.length > 0) {
+      const ids = changes.conflictingIds.join(', ');
+      throw new Error(`Nothing was published: imported items already use the ids ${ids}.`);
+    }
+    if (!allowMassRemoval) rejectMassRemoval(changes);
+    return { ...changes, heldBackIds: [...heldBackIds] };
+  });
+}

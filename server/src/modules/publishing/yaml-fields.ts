@@ -1,0 +1,77 @@
+import { readFileSync, statSync } from 'node:fs';
+
+import { decodeBuffer } from 'encoding-sniffer';
+import { parse, YAMLError } from 'yaml';
+import { z } from 'zod';
+
+import type { ContentProblem } from './content-types.ts';
+
+export type ReportProblem = (problem: Omit<ContentProblem, 'file'>) => void;
+
+const MAX_TEXT_FILE_BYTES = 100_000;
+
+export function formatProblem({ file, field, message }: ContentProblem): string {
+  return [file, field, message].filter(Boolean).join(': ');
+}
+
+export function createFieldsSchema<Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodObject<Shape, z.core.$strict> {
+  const fieldNames = Object.keys(shape).join(', ');
+  return z.strictObject(shape, {
+    error: ({ code }) =>
+      code === 'unrecognized_keys'
+        ? `unknown field, expected one of ${fieldNames}`
+        : `expected "field: value" lines with the fields ${fieldNames}`,
+  });
+}
+
+/** Returns the text with LF line ends and composed umlauts. */
+export function readTextFile(path: string, report: ReportProblem): string | undefined {
+  const { size } = statSync(path);
+  if (size > MAX_TEXT_FILE_BYTES) {
+    report({ message: `expected at most ${MAX_TEXT_FILE_BYTES / 1000} kB, found ${size} bytes` });
+    return undefined;
+  }
+  const text = decodeBuffer(readFileSync(path), { defaultEncoding: 'utf-8', maxBytes: 3 });
+  if (text.includes('\uFFFD') || text.includes('\0')) {
+    report({ message: 'expected UTF-8 text: save the file again with the encoding UTF-8' });
+    return undefined;
+  }
+  return text.replace(/\r\n?/g, '\n').normalize();
+}
+
+function reportIssue(issue: z.core.$ZodIssue, report: ReportProblem): void {
+  const path = issue.path.map((key) => (typeof key === 'number' ? key + 1 : String(key)));
+  const fieldPaths =
+    issue.code === 'unrecognized_keys' ? issue.keys.map((key) => [...path, key]) : [path];
+  for (const fieldPath of fieldPaths)
+    report({ field: fieldPath.join('.'), message: issue.message });
+}
+
+function describeSyntaxError(error: unknown): string {
+  const cause = error instanceof YAMLError ? error.message.replace(/:\n.*/s, '') : String(error);
+  return `expected valid YAML (${cause}). Put a value in quotes if it contains ": " or starts with a symbol`;
+}
+
+/** Reads every scalar as a string, so "18:30" and "1989" stay text. An empty field is absent. */
+export function parseYamlFields<T>(
+  text: string,
+  schema: z.ZodType<T>,
+  report: ReportProblem,
+): T | undefined {
+  let fields: unknown;
+  try {
+    fields = parse(text, (_key, value) => (value === null || value === '' ? undefined : value), {
+      schema: 'failsafe',
+      customTags: ['null'],
+      logLevel: 'error',
+    });
+  } catch (error) {
+    report({ message: describeSyntaxError(error) });
+    return undefined;
+  }
+  const result = schema.safeParse(fields);
+  for (const issue of result.error?.issues ?? []) reportIssue(issue, report);
+  return result.data;
+}
