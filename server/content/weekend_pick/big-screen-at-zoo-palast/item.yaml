@@ -1,0 +1,11 @@
+category: cinema
+district: charlottenburg-wilmersdorf
+lat: 52.50608
+lng: 13.33421
+address: Hardenbergstraße 29a, 10623 Berlin
+tags: [indoor, family]
+images: [film-festival.svg]
+linkedPlaceIds: [zoo-palast]
+sourceName: Zoo Palast
+sourceUrl: https://zoopalast.premiumkino.de/
+publishedAt: 2027-01-10
