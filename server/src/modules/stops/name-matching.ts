@@ -1,9 +1,15 @@
 import { normalizeName } from '../../lib/normalize-name.ts';
 
-export type SearchQuery = { words: string[]; compactText: string };
+type SearchQuery = {
+  words: string[];
+  compactText: string;
+  /** The text before and after the middle letter. One typo leaves one of them intact. */
+  halves: string[];
+};
 
 export type SearchableName = {
   words: string[];
+  compactText: string;
   /** The name from each of its words on, without spaces: "kottbussertor", "tor". */
   suffixes: string[];
 };
@@ -20,6 +26,8 @@ const OPTIONAL_WORDS = /^((s|u|su|[su]?bahn|[su]bahnhof|[su]bhf) )+|\b(berlin|ba
 const INCOMPLETE_STREET_SUFFIX = /(?<=.)stras{0,3}e?$/;
 
 const MIN_TYPO_QUERY_LENGTH = 4;
+const WHOLE_NAME_FACTOR = 10;
+const PROMINENT_MATCH_FACTOR = 3;
 
 function splitWords(text: string): string[] {
   return text.split(' ').filter(Boolean);
@@ -29,18 +37,25 @@ export function parseQuery(text: string): SearchQuery {
   const normalizedText = normalizeName(text).replace(INCOMPLETE_STREET_SUFFIX, ' str');
   const requiredText = normalizedText.replace(OPTIONAL_WORDS, '').trim() || normalizedText;
   const words = splitWords(requiredText).map((word) => SYNONYMS.get(word) ?? word);
-  return { words, compactText: words.join('') };
+  const compactText = words.join('');
+  const middleIndex = Math.floor(compactText.length / 2);
+  const halves = [compactText.slice(0, middleIndex), compactText.slice(middleIndex + 1)];
+  return { words, compactText, halves };
 }
 
 export function toSearchableName(normalizedName: string): SearchableName {
   const words = splitWords(normalizedName);
-  return { words, suffixes: words.map((_, index) => words.slice(index).join('')) };
+  const suffixes = words.map((_, index) => words.slice(index).join(''));
+  return { words, compactText: words.join(''), suffixes };
 }
 
 /** The factor by which a match multiplies the stop's weight; 0 without a match. */
-export function rateMatch({ words, suffixes }: SearchableName, query: SearchQuery): number {
-  if (suffixes[0] === query.compactText) return 10;
-  if (suffixes[0]?.startsWith(query.compactText) || words.includes(query.compactText)) return 3;
+export function rateMatch(name: SearchableName, query: SearchQuery): number {
+  const { words, compactText, suffixes } = name;
+  if (!query.words.every((queryWord) => compactText.includes(queryWord))) return 0;
+  if (compactText === query.compactText) return WHOLE_NAME_FACTOR;
+  if (compactText.startsWith(query.compactText) || words.includes(query.compactText))
+    return PROMINENT_MATCH_FACTOR;
   const isMatch =
     suffixes.some((suffix) => suffix.startsWith(query.compactText)) ||
     query.words.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
@@ -61,10 +76,12 @@ function startsWithTypo(text: string, prefix: string): boolean {
 }
 
 /** Like rateMatch, for a query with one typo. */
-export function rateTypoMatch({ suffixes }: SearchableName, { compactText }: SearchQuery): number {
+export function rateTypoMatch(name: SearchableName, { compactText, halves }: SearchQuery): number {
   if (compactText.length < MIN_TYPO_QUERY_LENGTH) return 0;
-  const index = suffixes.findIndex((suffix) => startsWithTypo(suffix, compactText));
-  if (index !== 0) return index > 0 ? 1 : 0;
-  const isWholeName = Number(suffixes[0]?.length) <= compactText.length + 1;
-  return isWholeName ? 10 : 3;
+  if (!halves.some((half) => name.compactText.includes(half))) return 0;
+  if (startsWithTypo(name.compactText, compactText)) {
+    const isWholeName = name.compactText.length <= compactText.length + 1;
+    return isWholeName ? WHOLE_NAME_FACTOR : PROMINENT_MATCH_FACTOR;
+  }
+  return name.suffixes.some((suffix) => startsWithTypo(suffix, compactText)) ? 1 : 0;
 }
