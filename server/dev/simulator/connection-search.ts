@@ -31,7 +31,7 @@ const CHANGE_PENALTY_MINUTES = 7;
 const ALTERNATIVE_MARGIN_MINUTES = 6;
 const ALTERNATIVES_PER_STATION = 6;
 const MAX_ACCESS_METERS = 5000;
-const ACCESS_MARGIN_METERS = 450;
+const ACCESS_MARGIN_METERS = 300;
 const MAX_CHANGE_METERS = 450;
 
 function findStationsWithin(stations: VbbStation[], point: Point, meters: number): VbbStation[] {

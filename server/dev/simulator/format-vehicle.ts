@@ -46,15 +46,14 @@ function getPlatforms(run: Run, stop: RouteStop): { track?: string; rtTrack?: st
 
   const previous = stops[stop.index - 1] ?? stop;
   const next = stops[stop.index + 1] ?? stop;
-  const side = Number(next.station.lng < previous.station.lng);
+  const platform = firstPlatform + Number(next.station.lng < previous.station.lng);
   const isChanged =
     product !== 'subway' &&
     hashToFraction('platform', getHourlyKey(run), stop.index) < PLATFORM_CHANGE_SHARE;
-  const liveSide = isChanged ? 1 - side : side;
   const hasLiveData = getRunStatus(run).delayMinutes !== undefined;
   return {
-    track: String(firstPlatform + side),
-    rtTrack: hasLiveData ? String(firstPlatform + liveSide) : undefined,
+    track: String(platform),
+    rtTrack: hasLiveData ? String(isChanged ? platform + 2 : platform) : undefined,
   };
 }
 
