@@ -1,0 +1,21 @@
+import '@expo/metro-runtime';
+import './preview.css';
+
+import { App } from '@/app';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createInitialState } from '../initial-state';
+import { createDevRemoteServices } from '../remote-services';
+import { browserServices } from './browser-services';
+
+// ?screen=StationBoard&params={…} opens that screen; ?apiPort=8788 selects another local server.
+const { screen, params, apiPort } = Object.fromEntries(new URLSearchParams(window.location.search));
+
+const services = {
+  ...browserServices,
+  ...createDevRemoteServices(window.location.hostname, apiPort),
+};
+const initialState = screen ? createInitialState(screen, params && JSON.parse(params)) : undefined;
+
+registerRootComponent(() => createElement(App, { services, initialState }));

@@ -1,0 +1,35 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const MIN_TARGET_SIZE = 44;
+
+/** Rules about web documents and keyboards, which do not apply to the phone. */
+const BROWSER_ONLY_RULES = ['document-title', 'scrollable-region-focusable', 'aria-hidden-focus'];
+
+/** Checks roles, labels, states and contrast with axe, and the size of every control. */
+export async function checkAccessibility(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+  );
+
+  const controls = page
+    .getByRole('button')
+    .or(page.getByRole('radio'))
+    .or(page.getByRole('checkbox'))
+    .or(page.getByRole('tab'));
+  const smallControls = await controls.evaluateAll(
+    (elements, minSize) =>
+      elements
+        // Every map marker is also a full-size row in a list.
+        .filter((element) => !element.closest('.leaflet-container'))
+        .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+        .map((element) => `target-size: ${element.ariaLabel ?? element.textContent}`),
+    MIN_TARGET_SIZE,
+  );
+
+  expect.soft([...problems, ...smallControls]).toEqual([]);
+}

@@ -1,0 +1,29 @@
+import type { Language } from '@/api/types';
+import type { LocalDatabase } from '@/database/local-database';
+import { MINUTE_MS } from '@/lib/berlin-time';
+import type { FeedService } from '@/services/feed-service';
+
+import { getFeedCursor, storeFeedPage } from './content-store';
+
+const MIN_SYNC_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** A last sync in the future means that the phone's clock was set back. */
+export function isSyncDue(lastSync: number | undefined, now: number): boolean {
+  return lastSync === undefined || now < lastSync || now - lastSync >= MIN_SYNC_INTERVAL_MS;
+}
+
+type SyncContext = { feed: FeedService; database: LocalDatabase; signal: AbortSignal };
+
+/** Stores all pages after the language's cursor. An interrupted sync resumes at the next page. */
+export async function syncLanguage(
+  lang: Language,
+  { feed, database, signal }: SyncContext,
+): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const page = await feed.getPage({ lang, since: await getFeedCursor(database, lang) }, signal);
+    if (signal.aborted) throw new Error(`The sync of language "${lang}" was cancelled`);
+    await storeFeedPage(database, lang, page);
+    hasMore = page.hasMore;
+  }
+}

@@ -1,0 +1,11 @@
+/** Reduces "Neukölln", "Neukoelln" and "neukolln" to one key of lower-case words. */
+export function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .replaceAll('ß', 'ss')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/([aou])e+/g, '$1')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { StopLocation } from '@/api/types';
+import type { ContentSection } from '@/features/content/content-sections';
+import type { JourneyPlan, PlannerEndpoint } from '@/features/journeys/endpoint';
+import type { ShortcutKind } from '@/features/journeys/shortcuts';
+import type { Boarding, LineIdentity } from '@/features/lines/line';
+
+export type TabRoutes = {
+  ExploreTab: undefined;
+  TransportTab: undefined;
+  NewsTab: undefined;
+  MapTab: undefined;
+  MoreTab: undefined;
+};
+
+export type HomeRoutes = {
+  Explore: undefined;
+  Transport: undefined;
+  News: undefined;
+  Map: undefined;
+  More: undefined;
+};
+
+/** Open inside the current tab, with the tab bar, or above a full-screen route. */
+export type StackRoutes = {
+  StationSearch: undefined;
+  StationBoard: { station: StopLocation };
+  LineInfo: { line: LineIdentity; boarding?: Boarding };
+  Disruptions: undefined;
+  EditFavourites: undefined;
+  Shortcuts: undefined;
+  JourneyPlanner: { from?: PlannerEndpoint; to?: PlannerEndpoint; departAt?: number } | undefined;
+  EndpointSearch: { purpose: 'from' | 'to' | ShortcutKind };
+  RecentJourneys: undefined;
+
+  NewsArticle: { id: string };
+  History: undefined;
+  HistoryMap: { storyId?: string } | undefined;
+  Essentials: undefined;
+  EssentialArticle: { id: string };
+  Search: undefined;
+
+  ContentList: { section: ContentSection };
+  Weekend: undefined;
+
+  Nearby: undefined;
+
+  Itineraries: undefined;
+  ItineraryDetail: { id: string };
+  MyItineraries: undefined;
+  ItineraryEditor: { id: string };
+  SavedPlaces: undefined;
+  About: undefined;
+};
+
+/** Cover the tab bar, and draw their own header above a map or an image. */
+export type FullScreenRoutes = {
+  JourneyDetail: { plan: JourneyPlan; isSavedPlan?: boolean };
+  /** A venue, event or weekend pick. */
+  PlaceDetail: { id: string };
+  Story: { id: string };
+};
+
+export type AppRoutes = HomeRoutes &
+  StackRoutes &
+  FullScreenRoutes & {
+    Onboarding: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  };
+
+export type ScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

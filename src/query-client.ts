@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+
+import { LIVE_KEY } from '@/features/live-data/use-live-query';
+import { commonStrings } from '@/i18n/common.i18n';
+import { translate } from '@/i18n/i18n';
+import type { Services } from '@/services/services';
+import { showToast } from '@/ui/toast';
+
+/** Only queries with `meta.isPersisted` reach the disk: never live data or coordinates. */
+export const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'query-cache' }),
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) =>
+      query.meta?.isPersisted === true && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // Every failed request has a Retry button, and every mutation is a local write.
+    defaultOptions: { queries: { retry: false } },
+    mutationCache: new MutationCache({
+      onError: () => showToast(translate(commonStrings, 'saveFailed')),
+    }),
+  });
+}
+
+/** Makes queries follow connectivity and app state. Returns the unsubscriber. */
+export function subscribeToDevice(queryClient: QueryClient, services: Services): () => void {
+  const unsubscribeFromConnectivity = services.subscribeToConnectivity((isOnline) =>
+    onlineManager.setOnline(isOnline),
+  );
+  // "inactive" (the iOS control centre, a permission prompt) still counts as the foreground.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    const isInForeground = state !== 'background';
+    if (isInForeground && !focusManager.isFocused()) {
+      void queryClient.resetQueries({ queryKey: [LIVE_KEY] });
+    }
+    focusManager.setFocused(isInForeground);
+  });
+  return () => {
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+  };
+}

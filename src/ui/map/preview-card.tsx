@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { Box } from '../primitives';
+import { FLOATING_SHADOW, MOTION_MS } from '../theme';
+
+/** The card for the selected pin. Its owner positions it at the bottom of the map. */
+export function PreviewCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Animated.View entering={FadeInDown.duration(MOTION_MS)}>
+      <Box
+        paddingVertical="xs"
+        borderRadius="card"
+        backgroundColor="surface"
+        style={FLOATING_SHADOW}
+      >
+        {children}
+      </Box>
+    </Animated.View>
+  );
+}

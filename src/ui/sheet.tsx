@@ -1,0 +1,91 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { commonStrings } from '@/i18n/common.i18n';
+import { useStrings } from '@/i18n/i18n';
+
+import { IconButton } from './button';
+import { Box, Row, Text } from './primitives';
+import { SHEET_CHROME } from './sheet-chrome';
+
+const MAX_HEIGHT_FRACTION = 0.88;
+
+/** Hidden from screen readers, which use the Close button. */
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
+}
+
+type Props = { title: string; onClose: () => void; children: ReactNode };
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props): ReactNode {
+  const t = useStrings(commonStrings);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    modalRef.current?.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      {...SHEET_CHROME}
+      ref={modalRef}
+      backdropComponent={Backdrop}
+      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      // An unmounted sheet still animates out; by then its owner may have opened another one.
+      onDismiss={() => isMounted.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Box
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <Row paddingLeft="l" paddingRight="xs" justifyContent="space-between">
+            <Text variant="headerTitle" role="heading" flexShrink={1}>
+              {title}
+            </Text>
+            <IconButton label={t('close')} icon="close" color="textMuted" onPress={onClose} />
+          </Row>
+          {children}
+        </Box>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
