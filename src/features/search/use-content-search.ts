@@ -1,0 +1,29 @@
+import { useDeferredValue } from 'react';
+
+import { useLocalQuery } from '@/database/local-queries';
+import { useTaxonomyLabel } from '@/features/content/content-labels';
+import { CONTENT_KEY } from '@/features/content/content-queries';
+import { getCuratedItineraries } from '@/features/content/content-store';
+import { useLanguage } from '@/i18n/i18n';
+import { useNow } from '@/lib/clock';
+
+import { searchContent, type SearchResults } from './search-content';
+import { createSearchIndex } from './search-index';
+import { getSearchableItems } from './search-store';
+
+/** Ranked matches from the cached feed, without expired events; undefined while indexing. */
+export function useContentSearch(query: string): SearchResults | undefined {
+  const language = useLanguage();
+  const getLabel = useTaxonomyLabel();
+  const now = useNow();
+  const deferredQuery = useDeferredValue(query);
+  const { data: index } = useLocalQuery([CONTENT_KEY, language, 'search-index'], async (database) =>
+    createSearchIndex({
+      items: await getSearchableItems(database, language),
+      itineraries: await getCuratedItineraries(database, language),
+      language,
+      getLabel,
+    }),
+  );
+  return index && searchContent(index, deferredQuery, now);
+}
