@@ -93,8 +93,9 @@ async function findAddressCandidates(
 async function findCandidates(
   snapshot: Transaction,
   { name, address }: AddressQuery,
-  getKeys: (name: string) => string[],
+  rewriteName: (name: string) => string,
 ): Promise<Candidate[]> {
+  const getKeys = (text: string): string[] => [getPrefixKey(rewriteName(text))];
   const nameCandidates = await findNameCandidates(snapshot, getKeys(name));
   if (!address) return nameCandidates;
 
@@ -104,23 +105,32 @@ async function findCandidates(
   return [...nameCandidates, ...addressCandidates.filter(({ match }) => match.kind === 'address')];
 }
 
+/** A typo costs a thousand lookups per reading, so the second reading is only a fallback. */
+async function findCorrectedCandidates(
+  snapshot: Transaction,
+  { name, address }: AddressQuery,
+): Promise<Candidate[]> {
+  const addressCandidates = address
+    ? await findAddressCandidates(snapshot, getTypoKeys(address.street), address.houseNumber)
+    : [];
+  if (addressCandidates.length > 0) return addressCandidates;
+  return findNameCandidates(snapshot, getTypoKeys(removeCity(name)));
+}
+
 /** Tries the name with its area, then alone, then without "Berlin", then with a typo corrected. */
 async function findBestCandidates(
   snapshot: Transaction,
   query: AddressQuery,
 ): Promise<Candidate[]> {
-  const strategies: ((name: string) => string[])[] = [
-    (name) => (query.area ? [getPrefixKey(`${name} ${query.area}`)] : []),
-    (name) => [getPrefixKey(name)],
-    (name) => (removeCity(name) === name ? [] : [getPrefixKey(removeCity(name))]),
-    (name) => getTypoKeys(removeCity(name)),
-  ];
+  const rewrites = [(name: string): string => name];
+  if (query.area) rewrites.unshift((name) => `${name} ${query.area}`);
+  if (removeCity(query.name) !== query.name) rewrites.push(removeCity);
 
-  for (const getKeys of strategies) {
-    const candidates = await findCandidates(snapshot, query, getKeys);
+  for (const rewriteName of rewrites) {
+    const candidates = await findCandidates(snapshot, query, rewriteName);
     if (candidates.length > 0) return candidates;
   }
-  return [];
+  return findCorrectedCandidates(snapshot, query);
 }
 
 export async function searchPlaces(database: Database, text: string): Promise<PlaceMatch[]> {

@@ -1,5 +1,4 @@
-import { REGION_BOUNDS } from '../../../city.ts';
-import { isInsideBounds, type Point } from '../../../lib/geo.ts';
+import { getDistanceMeters, type Point } from '../../../lib/geo.ts';
 import { getCentre } from '../point-sets.ts';
 import { buildSearchTerms, type SearchTermRow } from './build-search-terms.ts';
 import {
@@ -15,6 +14,7 @@ import { getAddress, getArea, getPlaces, getStreetName } from './tags.ts';
 
 /** An element without an area of its own takes that of the nearest one within this distance. */
 const AREA_DISTANCE_METERS = 3000;
+const STREET_POINT_SPACING_METERS = 50;
 
 export type Dataset = {
   places: PlaceRow[];
@@ -25,30 +25,39 @@ export type Dataset = {
   streetSectionCount: number;
 };
 
-/** Turns OpenStreetMap features into table rows. Features outside the region are skipped. */
+/** Drops the nodes that only shape a curve, which saves most of a street's memory. */
+function thinPoints(points: Point[]): Point[] {
+  const keptPoints: Point[] = [];
+  for (const point of points) {
+    const previous = keptPoints.at(-1);
+    if (previous && getDistanceMeters(previous, point) < STREET_POINT_SPACING_METERS) continue;
+    keptPoints.push(point);
+  }
+  return keptPoints;
+}
+
+/** Turns OpenStreetMap features into table rows. */
 export async function buildDataset(
   features: AsyncIterable<Feature> | Iterable<Feature>,
 ): Promise<Dataset> {
   const placeRows: PlaceRow[] = [];
   const streetPoints: StreetPoint[] = [];
-  const areaPoints: (Point & { area: string })[] = [];
+  const areaPoints: (Point & { area: string | undefined })[] = [];
   let streetSectionCount = 0;
 
   for await (const { id, tags, points } of features) {
     const { lat, lng } = getCentre(points);
-    if (!isInsideBounds({ lat, lng }, REGION_BOUNDS)) continue;
-
     const area = getArea(tags);
-    if (area) areaPoints.push({ lat, lng, area });
-
     const address = getAddress(tags);
-    if (address) streetPoints.push({ lat, lng, area, ...address });
+    const addressPoint = address && { lat, lng, area, ...address };
+    if (addressPoint) streetPoints.push(addressPoint);
+    if (area) areaPoints.push(addressPoint ?? { lat, lng, area });
 
     const street = getStreetName(tags);
     if (street) {
       streetSectionCount += 1;
       // A relation's points are the corners of bounding boxes, which lie off the street.
-      const streetNodes = id.startsWith('relation/') ? [{ lat, lng }] : points;
+      const streetNodes = id.startsWith('relation/') ? [{ lat, lng }] : thinPoints(points);
       for (const node of streetNodes) streetPoints.push({ lat: node.lat, lng: node.lng, street });
     }
 

@@ -1,18 +1,28 @@
+/// <reference lib="es2024.arraybuffer" />
 import type { Point } from '../../../lib/geo.ts';
 
-const INITIAL_CAPACITY = 1024;
+/** 134 million points, several times the nodes of the region. Only used memory is committed. */
+const MAX_BUFFER_BYTES = 2 ** 30;
+const GROWTH_BYTES = 2 ** 20;
 /** OpenStreetMap coordinates have 7 decimals, so they fit into 32-bit integers. */
 const COORDINATE_SCALE = 1e7;
 
+function createResizableBuffer(): ArrayBuffer {
+  return new ArrayBuffer(0, { maxByteLength: MAX_BUFFER_BYTES });
+}
+
 /** Points by ascending id, in 16 bytes each: a Map cannot hold Berlin's millions of nodes in 1 GB. */
 export class PointStore {
-  private ids = new Float64Array(INITIAL_CAPACITY);
-  private coordinates = new Int32Array(2 * INITIAL_CAPACITY);
+  private readonly ids = new Float64Array(createResizableBuffer());
+  private readonly coordinates = new Int32Array(createResizableBuffer());
   private size = 0;
 
   /** `id` must exceed every id added before. */
   add(id: number, { lat, lng }: Point): void {
-    if (this.size === this.ids.length) this.doubleCapacity();
+    if (this.size === this.ids.length) {
+      for (const { buffer } of [this.ids, this.coordinates])
+        buffer.resize(buffer.byteLength + GROWTH_BYTES);
+    }
     this.ids[this.size] = id;
     this.coordinates[2 * this.size] = Math.round(lat * COORDINATE_SCALE);
     this.coordinates[2 * this.size + 1] = Math.round(lng * COORDINATE_SCALE);
@@ -41,13 +51,5 @@ export class PointStore {
       else high = middle;
     }
     return undefined;
-  }
-
-  private doubleCapacity(): void {
-    const { ids, coordinates } = this;
-    this.ids = new Float64Array(2 * ids.length);
-    this.ids.set(ids);
-    this.coordinates = new Int32Array(2 * coordinates.length);
-    this.coordinates.set(coordinates);
   }
 }

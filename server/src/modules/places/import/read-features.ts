@@ -1,4 +1,5 @@
-import type { Point } from '../../../lib/geo.ts';
+import { REGION_BOUNDS } from '../../../city.ts';
+import { isInsideBounds, type Point } from '../../../lib/geo.ts';
 import { getBounds } from '../point-sets.ts';
 import { PointStore } from './point-store.ts';
 import { readElements, type OsmElement, type Tags } from './read-elements.ts';
@@ -23,6 +24,7 @@ function createGeometryResolver(): (element: OsmElement) => Point[] {
   return (element) => {
     if (element.type === 'node') {
       const point = { lat: element.lat, lng: element.lon };
+      if (!isInsideBounds(point, REGION_BOUNDS)) return [];
       nodes.add(element.id, point);
       return [point];
     }
@@ -44,6 +46,7 @@ function createGeometryResolver(): (element: OsmElement) => Point[] {
   };
 }
 
+/** Streams the tagged elements that lie in the region. */
 export async function* readFeatures(
   path: string,
   onProgress: (fraction: number) => void,
