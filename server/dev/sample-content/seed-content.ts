@@ -1,4 +1,4 @@
-import { DEFAULT_CONTENT_DIRECTORY } from '../../src/cli/content-argument.ts';
+import { DEFAULT_CONTENT_DIRECTORY } from '../../src/cli/path-argument.ts';
 import type { Database } from '../../src/db/client.ts';
 import { loadContent } from '../../src/modules/publishing/load-content.ts';
 import { publishContent } from '../../src/modules/publishing/publishing-service.ts';

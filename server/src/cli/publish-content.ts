@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { summarizeChanges } from '../modules/feed/feed-writer.ts';
 import { loadContent } from '../modules/publishing/load-content.ts';
 import { MASS_REMOVAL_FLAG, publishContent } from '../modules/publishing/publishing-service.ts';
-import { resolveContentDirectory } from './content-argument.ts';
+import { DEFAULT_CONTENT_DIRECTORY, resolveOptionalPath } from './path-argument.ts';
 import { runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand(async (database) => {
@@ -11,7 +11,7 @@ await runDatabaseCommand(async (database) => {
     allowPositionals: true,
     options: { [MASS_REMOVAL_FLAG]: { type: 'boolean' } },
   });
-  const content = await loadContent(resolveContentDirectory(positionals));
+  const content = await loadContent(resolveOptionalPath(positionals, DEFAULT_CONTENT_DIRECTORY));
   const result = await publishContent(database, content, {
     allowMassRemoval: values[MASS_REMOVAL_FLAG],
   });

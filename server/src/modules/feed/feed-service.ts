@@ -1,4 +1,4 @@
-import { gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { feedRecords } from '../../db/schema/feed.ts';
@@ -51,4 +51,17 @@ export async function getFeedPage(
     }
   }
   return page;
+}
+
+/** The `publishedAt` of each item that `origin` has in the feed, by id. */
+export async function getPublicationDates(
+  database: Database,
+  origin: string,
+): Promise<Map<string, Date>> {
+  const { id, en, de, hash } = feedRecords;
+  const rows = await database
+    .select({ id, publishedAt: sql<string>`coalesce(${en}, ${de}) ->> 'publishedAt'` })
+    .from(feedRecords)
+    .where(and(eq(feedRecords.origin, origin), isNotNull(hash)));
+  return new Map(rows.map((row) => [row.id, new Date(row.publishedAt)]));
 }
