@@ -34,6 +34,12 @@ export const MIGRATIONS = [
     saved_at TEXT NOT NULL
   );
 
+  CREATE TABLE user_itineraries (
+    id TEXT PRIMARY KEY,
+    itinerary_json TEXT NOT NULL,
+    created_at TEXT NOT NULL
+  );
+
   CREATE TABLE favourite_stations (
     stop_id TEXT PRIMARY KEY,
     name TEXT NOT NULL,

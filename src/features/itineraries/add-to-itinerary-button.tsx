@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+
+import { useStrings } from '@/i18n/i18n';
+import { joinParts } from '@/lib/format';
+import { getDistanceMeters } from '@/lib/geo';
+import { useServices } from '@/services/services';
+import { IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { showToast } from '@/ui/toast';
+
+import { itineraryStrings } from './itineraries.i18n';
+import type { UserItinerary } from './itinerary';
+import { NameForm } from './name-form';
+import type { NewStop } from './use-create-stop';
+import { useAddStop, useCreateItinerary, useItineraries } from './use-itineraries';
+
+type Props = {
+  stop: NewStop;
+  variant?: 'filled' | 'plain';
+  onOpenItinerary: (id: string) => void;
+};
+
+export function AddToItineraryButton({
+  stop,
+  variant = 'plain',
+  onOpenItinerary,
+}: Props): ReactNode {
+  const t = useStrings(itineraryStrings);
+  const { playHaptic } = useServices();
+  const itineraries = useItineraries();
+  const addStop = useAddStop();
+  const createItinerary = useCreateItinerary();
+  const [openSheet, setOpenSheet] = useState<'choose' | 'create'>();
+  const [name, setName] = useState('');
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  function confirmAddition(itinerary: UserItinerary | undefined): void {
+    if (!itinerary) return;
+    closeSheet();
+    setName('');
+    playHaptic();
+    showToast(t('addedTo', { name: itinerary.name }), {
+      label: t('open'),
+      onPress: () => onOpenItinerary(itinerary.id),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        label={t('addToItinerary')}
+        icon="playlist-plus"
+        color={variant === 'plain' ? 'textMuted' : 'text'}
+        variant={variant}
+        onPress={() => setOpenSheet('choose')}
+      />
+      {openSheet === 'choose' && (
+        <Sheet title={t('addToItinerary')} onClose={closeSheet}>
+          <ListRow
+            title={t('newItinerary')}
+            icon="plus"
+            color="accent"
+            onPress={() => setOpenSheet('create')}
+          />
+          {itineraries?.map(({ id, name: itineraryName, stops }) => (
+            <ListRow
+              key={id}
+              title={itineraryName}
+              subtitle={joinParts([
+                t('stopCount', { count: stops.length }),
+                stops.some((other) => getDistanceMeters(other, stop) === 0) && t('alreadyIncluded'),
+              ])}
+              icon="map-marker-path"
+              trailing={<Icon name="plus-circle-outline" color="accent" />}
+              disabled={addStop.isPending}
+              onPress={() =>
+                addStop.mutate({ itineraryId: id, stop }, { onSuccess: confirmAddition })
+              }
+            />
+          ))}
+        </Sheet>
+      )}
+      {openSheet === 'create' && (
+        <Sheet title={t('newItinerary')} onClose={closeSheet}>
+          <NameForm
+            name={name}
+            submitLabel={t('create')}
+            isSubmitting={createItinerary.isPending}
+            onChangeName={setName}
+            onSubmit={() =>
+              createItinerary.mutate({ name, stops: [stop] }, { onSuccess: confirmAddition })
+            }
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
