@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { DateTime } from 'luxon';
-import { parse } from 'yaml';
+import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
 
 import { toBerlinTime } from '../../src/modules/publishing/berlin-time.ts';
@@ -37,7 +37,7 @@ function resolveRelativeDate(relativeDate: string, now: DateTime): string {
 
 function readSamples(type: 'news' | 'event', fileName: string, now: DateTime): ItemEntry[] {
   const text = readFileSync(new URL(fileName, import.meta.url), 'utf8');
-  const samples = z.array(sampleSchema).parse(parse(text, { schema: 'failsafe' }));
+  const samples = z.array(sampleSchema).parse(load(text, { schema: FAILSAFE_SCHEMA }));
   return samples.map(({ id, ageMinutes, start, end, facts, en, de }) => ({
     id: `sample-${id}`,
     type,

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { decodeBuffer } from 'encoding-sniffer';
-import { parse, YAMLError } from 'yaml';
+import { FAILSAFE_SCHEMA, load, Type, YAMLException } from 'js-yaml';
 import { z } from 'zod';
 
 import type { ContentProblem } from './content-types.ts';
@@ -9,6 +9,17 @@ import type { ContentProblem } from './content-types.ts';
 export type ReportProblem = (problem: Omit<ContentProblem, 'file'>) => void;
 
 const MAX_TEXT_FILE_BYTES = 100_000;
+
+/** Reads every scalar but null as a string, so that "18:30" and "1989" stay text. */
+const TEXT_SCHEMA = FAILSAFE_SCHEMA.extend({
+  implicit: [
+    new Type('tag:yaml.org,2002:null', {
+      kind: 'scalar',
+      resolve: (text) => text === 'null' || text === '~',
+      construct: () => null,
+    }),
+  ],
+});
 
 export function formatProblem({ file, field, message }: ContentProblem): string {
   return [file, field, message].filter(Boolean).join(': ');
@@ -50,11 +61,23 @@ function reportIssue(issue: z.core.$ZodIssue, report: ReportProblem): void {
 }
 
 function describeSyntaxError(error: unknown): string {
-  const cause = error instanceof YAMLError ? error.message.replace(/:\n.*/s, '') : String(error);
+  const cause =
+    error instanceof YAMLException && error.mark
+      ? `${error.reason} in line ${error.mark.line + 1}`
+      : String(error);
   return `expected valid YAML (${cause}). Put a value in quotes if it contains ": " or starts with a symbol`;
 }
 
-/** Reads every scalar as a string, so "18:30" and "1989" stay text. An empty field is absent. */
+/** An empty field counts as absent. `visited` is needed because YAML aliases can form cycles. */
+function unsetEmptyValues(node: unknown, visited = new Set<unknown>()): void {
+  if (typeof node !== 'object' || node === null || visited.has(node)) return;
+  visited.add(node);
+  for (const [key, value] of Object.entries(node)) {
+    if (value === null || value === '') Reflect.set(node, key, undefined);
+    else unsetEmptyValues(value, visited);
+  }
+}
+
 export function parseYamlFields<T>(
   text: string,
   schema: z.ZodType<T>,
@@ -62,15 +85,12 @@ export function parseYamlFields<T>(
 ): T | undefined {
   let fields: unknown;
   try {
-    fields = parse(text, (_key, value) => (value === null || value === '' ? undefined : value), {
-      schema: 'failsafe',
-      customTags: ['null'],
-      logLevel: 'error',
-    });
+    fields = load(text, { schema: TEXT_SCHEMA });
   } catch (error) {
     report({ message: describeSyntaxError(error) });
     return undefined;
   }
+  unsetEmptyValues(fields);
   const result = schema.safeParse(fields);
   for (const issue of result.error?.issues ?? []) reportIssue(issue, report);
   return result.data;
