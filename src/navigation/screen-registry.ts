@@ -1,9 +1,16 @@
 import type { ComponentType } from 'react';
 
+import { EssentialArticleScreen } from '@/screens/essentials/essential-article-screen';
+import { EssentialsScreen } from '@/screens/essentials/essentials-screen';
 import { ExploreScreen } from '@/screens/explore/explore-screen';
+import { HistoryMapScreen } from '@/screens/history/history-map-screen';
+import { HistoryScreen } from '@/screens/history/history-screen';
+import { StoryScreen } from '@/screens/history/story-screen';
 import { MapScreen } from '@/screens/map/map-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
+import { NewsArticleScreen } from '@/screens/news/news-article-screen';
 import { NewsScreen } from '@/screens/news/news-screen';
+import { SearchScreen } from '@/screens/search/search-screen';
 import { TransportScreen } from '@/screens/transport/transport-screen';
 
 import type { AppRoutes, FullScreenRoutes, HomeRoutes, ScreenProps, StackRoutes } from './routes';
@@ -22,6 +29,12 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   // Transport
 
   // News, history, essentials and search
+  NewsArticle: NewsArticleScreen,
+  History: HistoryScreen,
+  HistoryMap: HistoryMapScreen,
+  Essentials: EssentialsScreen,
+  EssentialArticle: EssentialArticleScreen,
+  Search: SearchScreen,
 
   // Explore and weekend
 
@@ -30,4 +43,6 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   // Itineraries and More
 };
 
-export const FULL_SCREENS: Partial<Screens<keyof FullScreenRoutes>> = {};
+export const FULL_SCREENS: Partial<Screens<keyof FullScreenRoutes>> = {
+  Story: StoryScreen,
+};

@@ -22,6 +22,7 @@ export const contentStrings = defineStrings('content', {
   district: { en: 'District', de: 'Bezirk' },
   allDistricts: { en: 'All districts', de: 'Alle Bezirke' },
   source: { en: 'Source', de: 'Quelle' },
+  sources: { en: 'Sources', de: 'Quellen' },
   map: { en: 'Map', de: 'Karte' },
   imageCredit: { en: 'Image: {{credit}}', de: 'Bild: {{credit}}' },
   imagePage: { en: '{{page}} of {{total}}', de: '{{page}} von {{total}}' },

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { useLocalQuery } from '@/database/local-queries';
 import { useTaxonomyLabel } from '@/features/content/content-labels';
 import { CONTENT_KEY } from '@/features/content/content-queries';
@@ -16,7 +14,6 @@ export function useContentSearch(query: string): SearchResults | undefined {
   const language = useLanguage();
   const getLabel = useTaxonomyLabel();
   const now = useNow();
-  const deferredQuery = useDeferredValue(query);
   const { data: index } = useLocalQuery([CONTENT_KEY, language, 'search-index'], async (database) =>
     createSearchIndex({
       items: await getSearchableItems(database, language),
@@ -25,5 +22,5 @@ export function useContentSearch(query: string): SearchResults | undefined {
       getLabel,
     }),
   );
-  return index && searchContent(index, deferredQuery, now);
+  return index && searchContent(index, query, now);
 }

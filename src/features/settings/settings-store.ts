@@ -15,6 +15,8 @@ export type Settings = {
   /** The journey planner's products; empty means all. */
   productFilters: Product[];
   stepFree: boolean;
+  /** The district filter of the news list; undefined means all districts. */
+  newsDistrict?: string;
   /** The phone's time of the last complete sync, in epoch milliseconds. */
   lastFeedSync?: number;
 };

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { ContentMap } from '@/features/content/content-map';
+import type { ContentSummary } from '@/features/content/content-summary';
+import { useStrings } from '@/i18n/i18n';
+import { Box, Row, Text } from '@/ui/primitives';
+import { FLOATING_SHADOW, useTheme } from '@/ui/theme';
+
+import { historyStrings } from './history.i18n';
+import { WALL_POLYLINE } from './wall-line';
+
+const WALL_COLOR = 'danger';
+const WALL_WIDTH = 4;
+
+type Props = {
+  stories: ContentSummary[];
+  initialStoryId?: string;
+  isWallShown: boolean;
+  onOpenStory: (id: string) => void;
+};
+
+export function StoryMap({ stories, initialStoryId, isWallShown, onOpenStory }: Props): ReactNode {
+  const t = useStrings(historyStrings);
+  const { colors } = useTheme();
+  const wallLine = {
+    id: 'wall',
+    polyline: WALL_POLYLINE,
+    color: colors[WALL_COLOR],
+    width: WALL_WIDTH,
+  };
+  return (
+    <Box flex={1} marginTop="xs">
+      <ContentMap
+        items={stories}
+        initialSelectedId={initialStoryId}
+        lines={isWallShown ? [wallLine] : []}
+        onOpen={(story) => onOpenStory(story.id)}
+      />
+      {isWallShown && (
+        <Row position="absolute" top={12} left={12} right={12} pointerEvents="none">
+          <Row
+            flexShrink={1}
+            gap="s"
+            paddingHorizontal="m"
+            paddingVertical="xs"
+            borderRadius="full"
+            backgroundColor="surface"
+            style={FLOATING_SHADOW}
+          >
+            <Box width={18} height={WALL_WIDTH} borderRadius="full" backgroundColor={WALL_COLOR} />
+            <Text variant="captionStrong" flexShrink={1}>
+              {t('wallLegend')}
+            </Text>
+          </Row>
+        </Row>
+      )}
+    </Box>
+  );
+}
