@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
@@ -7,8 +7,11 @@ export const fitToCoordinates = jest.fn();
 /** Keeps the props that would reach the native map, under the test ids below. */
 export default function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ fitToCoordinates }));
-  const { onMapReady } = props;
-  useEffect(() => onMapReady(), [onMapReady]);
+  const reportReady = useEffectEvent(() => {
+    props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } });
+    props.onMapReady();
+  });
+  useEffect(() => reportReady(), []);
   return <View testID="map" {...props} />;
 }
 

@@ -53,6 +53,33 @@ export function getBoundsCentre({ south, west, north, east }: Bounds): Point {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
+export function isInBounds({ lat, lng }: Point, { south, west, north, east }: Bounds): boolean {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+/** Multiplies the width and the height by `factor`, around the same centre. */
+export function scaleBounds(bounds: Bounds, factor: number): Bounds {
+  const { lat, lng } = getBoundsCentre(bounds);
+  const latDelta = (bounds.north - lat) * factor;
+  const lngDelta = (bounds.east - lng) * factor;
+  return {
+    south: lat - latDelta,
+    west: lng - lngDelta,
+    north: lat + latDelta,
+    east: lng + lngDelta,
+  };
+}
+
+/** The point on the circle around `centre`, `turnFraction` of a turn clockwise from north. */
+export function getPointOnCircle(centre: Point, radiusMeters: number, turnFraction: number): Point {
+  const { north, east } = getBoundsAround(centre, radiusMeters);
+  const angle = 2 * Math.PI * turnFraction;
+  return {
+    lat: centre.lat + (north - centre.lat) * Math.cos(angle),
+    lng: centre.lng + (east - centre.lng) * Math.sin(angle),
+  };
+}
+
 /** The bounding box of one or more points, widened to at least `minRadiusMeters`. */
 export function getBoundsOf(points: Point[], minRadiusMeters = 200): Bounds {
   const lats = points.map((point) => point.lat);

@@ -9,6 +9,7 @@ import { StoryScreen } from '@/screens/history/story-screen';
 import { MapScreen } from '@/screens/map/map-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
 import { NewsArticleScreen } from '@/screens/news/news-article-screen';
+import { NearbyScreen } from '@/screens/nearby/nearby-screen';
 import { NewsScreen } from '@/screens/news/news-screen';
 import { SearchScreen } from '@/screens/search/search-screen';
 import { TransportScreen } from '@/screens/transport/transport-screen';
@@ -39,6 +40,7 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   // Explore and weekend
 
   // Nearby and map
+  Nearby: NearbyScreen,
 
   // Itineraries and More
 };

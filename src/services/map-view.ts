@@ -2,6 +2,9 @@ import type { Polyline } from '@/api/types';
 import type { Bounds, Point } from '@/lib/geo';
 import type { MarkerAppearance } from '@/ui/map/marker-view';
 
+export const MIN_MAP_ZOOM = 8;
+export const MAX_MAP_ZOOM = 19;
+
 export type MapLine = {
   id: string;
   polyline: Polyline;
@@ -21,7 +24,10 @@ export type MapMarker = {
 
 export type MapPadding = { top: number; right: number; bottom: number; left: number };
 
-/** The whole visible area. At `zoom`, the world is 256 × 2^zoom points wide. */
+/**
+ * The area between the top and bottom padding.
+ * At `zoom`, the world is 256 × 2^zoom points wide.
+ */
 export type MapViewport = { bounds: Bounds; zoom: number };
 
 /** The map fills its parent. */
@@ -31,10 +37,11 @@ export type MapViewProps = {
   bounds: Bounds;
   /** Increment it to return to unchanged `bounds` after the user has panned. */
   cameraRevision?: number;
-  /** The margins that controls and sheets cover. */
+  /** The margins that controls and sheets cover. The provider's logo sits above `bottom`. */
   padding: MapPadding;
-  /** Later lines and markers are drawn above earlier ones. */
+  /** Later lines are drawn above earlier ones. */
   lines: MapLine[];
+  /** Drawn above the lines, in the order of `getMarkerZIndex`. */
   markers: MapMarker[];
   isInteractive: boolean;
   onViewportChange?: (viewport: MapViewport) => void;

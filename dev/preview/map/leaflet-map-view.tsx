@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 
-import type { MapMarker, MapViewProps } from '@/services/map-view';
-import { MarkerView } from '@/ui/map/marker-view';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapMarker, type MapViewProps } from '@/services/map-view';
+import { getMarkerZIndex, MarkerView } from '@/ui/map/marker-view';
 import { useTheme } from '@/ui/theme';
 import { divIcon } from 'leaflet';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -10,7 +10,7 @@ import { MapContainer, Marker, Pane, Polyline, useMapEvents } from 'react-leafle
 
 import { LeafletBaseLayer } from './leaflet-base-layer';
 
-function LeafletMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }): ReactNode {
+function LeafletMarker({ marker }: { marker: MapMarker }): ReactNode {
   const [element] = useState(() => document.createElement('div'));
   const [icon] = useState(() =>
     divIcon({ className: 'map-marker', iconSize: [0, 0], html: element }),
@@ -21,7 +21,7 @@ function LeafletMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }
         position={marker.position}
         icon={icon}
         keyboard={false}
-        zIndexOffset={zIndex * 1000}
+        zIndexOffset={getMarkerZIndex(marker.appearance) * 10_000}
         eventHandlers={{ click: () => marker.onPress?.() }}
       />
       {createPortal(
@@ -46,16 +46,10 @@ function Camera({
   const map = useMapEvents({
     click: () => onPress?.(),
     moveend: () => {
-      const visible = map.getBounds();
-      onViewportChange?.({
-        bounds: {
-          south: visible.getSouth(),
-          west: visible.getWest(),
-          north: visible.getNorth(),
-          east: visible.getEast(),
-        },
-        zoom: map.getZoom(),
-      });
+      const { x: width, y: height } = map.getSize();
+      const { lat: north, lng: west } = map.containerPointToLatLng([0, top]);
+      const { lat: south, lng: east } = map.containerPointToLatLng([width, height - bottom]);
+      onViewportChange?.({ bounds: { south, west, north, east }, zoom: map.getZoom() });
     },
   });
 
@@ -91,8 +85,8 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
       <MapContainer
         center={[0, 0]}
         zoom={9}
-        minZoom={8}
-        maxZoom={18}
+        minZoom={MIN_MAP_ZOOM}
+        maxZoom={MAX_MAP_ZOOM}
         zoomSnap={0}
         zoomControl={false}
         attributionControl={false}
@@ -118,11 +112,19 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
             />
           </Pane>
         ))}
-        {props.markers.map((marker, index) => (
-          <LeafletMarker key={marker.id} marker={marker} zIndex={index} />
+        {props.markers.map((marker) => (
+          <LeafletMarker key={marker.id} marker={marker} />
         ))}
         <Camera {...props} />
       </MapContainer>
+      {/* In the position of Google's logo, which no control may cover. */}
+      <span
+        className="map-credit"
+        style={{ bottom: props.padding.bottom, color: colors.textMuted }}
+        aria-hidden
+      >
+        Preview map
+      </span>
     </div>
   );
 }

@@ -8,6 +8,7 @@ import { getBoundsOf, getDistanceMeters, hasPosition, type Point } from '@/lib/g
 import type { MapLine, MapMarker } from '@/services/map-view';
 import { Icon } from '@/ui/icon';
 import { ClusteredMap } from '@/ui/map/clustered-map';
+import { MapFooter } from '@/ui/map/map-footer';
 import { PreviewCard } from '@/ui/map/preview-card';
 import { Box } from '@/ui/primitives';
 import { useBottomInset } from '@/ui/use-bottom-inset';
@@ -18,7 +19,7 @@ import type { ContentSummary } from './content-summary';
 import { contentStrings } from './content.i18n';
 
 const MIN_RADIUS_METERS = 900;
-const PREVIEW_CARD_HEIGHT = 130;
+const MAP_MARGIN = 16;
 
 type Props = {
   /** Items without a position are left out. */
@@ -32,7 +33,7 @@ type Props = {
 /** The items' pins, the user, and a preview card for the selected pin. Fills its parent. */
 export function ContentMap({ items, initialSelectedId, lines, onOpen }: Props): ReactNode {
   const t = useStrings(contentStrings);
-  const bottomInset = useBottomInset();
+  const bottomPadding = useBottomInset() + MAP_MARGIN;
   const userMarkers = useUserMarkers();
   const { position } = useLocation();
   const [selectedId, setSelectedId] = useState(initialSelectedId);
@@ -46,7 +47,7 @@ export function ContentMap({ items, initialSelectedId, lines, onOpen }: Props): 
     return {
       id: item.id,
       position: { lat: item.lat, lng: item.lng },
-      appearance: { kind: 'pin', ...getContentPinStyle(item), isSelected: item === selectedItem },
+      appearance: { kind: 'pin', ...getContentPinStyle(item) },
       label: item.title,
       onPress: () => setSelectedId(item.id),
     };
@@ -60,14 +61,15 @@ export function ContentMap({ items, initialSelectedId, lines, onOpen }: Props): 
           framedPoints.length > 0 ? framedPoints : [CITY_CENTRE],
           MIN_RADIUS_METERS,
         )}
-        padding={{ bottom: bottomInset + PREVIEW_CARD_HEIGHT }}
+        padding={{ bottom: bottomPadding }}
         lines={lines}
-        pins={locatedItems.filter((item) => item !== selectedItem).map(toMarker)}
-        markers={selectedItem ? [...userMarkers, toMarker(selectedItem)] : userMarkers}
+        pins={locatedItems.map(toMarker)}
+        selectedPinId={selectedId}
+        markers={userMarkers}
         onPress={() => setSelectedId(undefined)}
       />
       {selectedItem && (
-        <Box position="absolute" left={12} right={12} bottom={bottomInset + 12}>
+        <MapFooter bottom={bottomPadding}>
           <PreviewCard key={selectedItem.id}>
             <ContentRow
               item={selectedItem}
@@ -76,7 +78,7 @@ export function ContentMap({ items, initialSelectedId, lines, onOpen }: Props): 
               onPress={() => onOpen(selectedItem)}
             />
           </PreviewCard>
-        </Box>
+        </MapFooter>
       )}
     </Box>
   );

@@ -13,5 +13,6 @@ export const locationStrings = defineStrings('location', {
   outsideCity: { en: 'You are outside Berlin.', de: 'Du bist außerhalb von Berlin.' },
   enable: { en: 'Enable location', de: 'Standort aktivieren' },
   openSettings: { en: 'Open settings', de: 'Einstellungen öffnen' },
+  centreOnMe: { en: 'Centre on my location', de: 'Auf meinen Standort zentrieren' },
   yourLocation: { en: 'Your location', de: 'Dein Standort' },
 });

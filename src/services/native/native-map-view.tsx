@@ -1,73 +1,44 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { PixelRatio, Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getBoundsCentre, getDistanceMeters, type Bounds } from '@/lib/geo';
 import { useTheme } from '@/ui/theme';
 
-import type { MapViewport, MapViewProps } from '../map-view';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapViewport, type MapViewProps } from '../map-view';
 import { createGoogleMapStyle } from './google-map-style';
+import { NativeMapLine } from './native-map-line';
 import { NativeMapMarker } from './native-map-marker';
-
-const DASH_PATTERN_POINTS = [6, 6];
-const TILE_SIZE_POINTS = 256;
-
-function toRegion(bounds: Bounds): Region {
-  const centre = getBoundsCentre(bounds);
-  return {
-    latitude: centre.lat,
-    longitude: centre.lng,
-    latitudeDelta: bounds.north - bounds.south,
-    longitudeDelta: bounds.east - bounds.west,
-  };
-}
-
-function toViewport(region: Region, widthPoints: number): MapViewport {
-  return {
-    bounds: {
-      south: region.latitude - region.latitudeDelta / 2,
-      west: region.longitude - region.longitudeDelta / 2,
-      north: region.latitude + region.latitudeDelta / 2,
-      east: region.longitude + region.longitudeDelta / 2,
-    },
-    zoom: Math.log2((360 * widthPoints) / (TILE_SIZE_POINTS * region.longitudeDelta)),
-  };
-}
-
-/** Google Maps measures dashes in metres on iOS, and in physical pixels on Android. */
-function getDashPattern(region: Region, widthPoints: number): number[] {
-  const { latitude: lat, longitudeDelta } = region;
-  const widthMeters = getDistanceMeters({ lat, lng: 0 }, { lat, lng: longitudeDelta });
-  const unitsPerPoint = Platform.OS === 'ios' ? widthMeters / widthPoints : PixelRatio.get();
-  return DASH_PATTERN_POINTS.map((length) => length * unitsPerPoint);
-}
+import { getFittedRegion, getMetersPerPoint, toRegion, toViewport } from './native-map-viewport';
 
 export function NativeMapView(props: MapViewProps): ReactNode {
   const { bounds, padding, cameraRevision, isInteractive } = props;
   const { south, west, north, east } = bounds;
   const { top, right, bottom, left } = padding;
   const theme = useTheme();
-  const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const hasMovedCamera = useRef(false);
   const [isReady, setIsReady] = useState(false);
-  const [region, setRegion] = useState(toRegion(bounds));
+  const [width, setWidth] = useState(0);
+  const [viewport, setViewport] = useState<MapViewport>();
+  // Android throws if the camera is fitted before the map has a size.
+  const canMoveCamera = isReady && width > 0;
 
   useEffect(() => {
-    if (!isReady) return;
+    if (!canMoveCamera) return;
     const corners = [
       { latitude: south, longitude: west },
       { latitude: north, longitude: east },
     ];
+    // In points on both platforms, and added to `mapPadding`, which holds `top` and `bottom`.
     mapRef.current?.fitToCoordinates(corners, {
-      edgePadding: { top, right, bottom, left },
+      edgePadding: { top: 0, right, bottom: 0, left },
       animated: hasMovedCamera.current && !isMotionReduced,
     });
     hasMovedCamera.current = true;
   }, [
-    isReady,
+    canMoveCamera,
     isMotionReduced,
     cameraRevision,
     south,
@@ -80,47 +51,67 @@ export function NativeMapView(props: MapViewProps): ReactNode {
     left,
   ]);
 
+  function reportViewport(nextViewport: MapViewport): void {
+    setViewport(nextViewport);
+    props.onViewportChange?.(nextViewport);
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === 0 || layout.height === 0) return;
+    setWidth(layout.width);
+    // The library reports a region only when the camera comes to rest after a move.
+    if (!viewport)
+      reportViewport(toViewport(getFittedRegion(bounds, layout, padding), layout.width));
+  }
+
   return (
-    <MapView
-      ref={mapRef}
-      provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
-      accessibilityLabel={props.label}
-      customMapStyle={createGoogleMapStyle(theme)}
-      initialRegion={toRegion(bounds)}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsIndoors={false}
-      onMapReady={() => setIsReady(true)}
-      onPress={(event) => event.nativeEvent.action !== 'marker-press' && props.onPress?.()}
-      onRegionChangeComplete={(nextRegion) => {
-        setRegion(nextRegion);
-        props.onViewportChange?.(toViewport(nextRegion, width));
-      }}
-    >
-      {props.lines.map((line, index) => (
-        <Polyline
-          key={line.id}
-          coordinates={line.polyline.map(([latitude, longitude]) => ({ latitude, longitude }))}
-          strokeColor={line.color}
-          strokeWidth={line.width}
-          lineDashPattern={line.isDashed ? getDashPattern(region, width) : undefined}
-          lineCap={line.isDashed ? 'butt' : 'round'}
-          lineJoin="round"
-          zIndex={index}
-        />
-      ))}
-      {props.markers.map((marker, index) => (
-        <NativeMapMarker
-          key={`${marker.id} ${theme.scheme} ${JSON.stringify(marker.appearance)}`}
-          marker={marker}
-          zIndex={index}
-        />
-      ))}
-    </MapView>
+    // Android's map consumes touches even with its gestures off, and ignores `pointerEvents`.
+    <View style={StyleSheet.absoluteFill} pointerEvents={isInteractive ? 'auto' : 'none'}>
+      <MapView
+        ref={mapRef}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={props.label}
+        customMapStyle={createGoogleMapStyle(theme)}
+        userInterfaceStyle={theme.scheme}
+        initialRegion={toRegion(bounds)}
+        // Keeps Google's logo above a sheet. The reported region excludes this padding.
+        mapPadding={{ top, right: 0, bottom, left: 0 }}
+        // By default, iOS adds the safe area, which `padding` already includes.
+        paddingAdjustmentBehavior="automatic"
+        minZoomLevel={MIN_MAP_ZOOM}
+        maxZoomLevel={MAX_MAP_ZOOM}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsBuildings={false}
+        showsIndoors={false}
+        onLayout={handleLayout}
+        onMapReady={() => setIsReady(true)}
+        onPress={(event) => event.nativeEvent.action !== 'marker-press' && props.onPress?.()}
+        onRegionChangeComplete={(region) =>
+          canMoveCamera && reportViewport(toViewport(region, width))
+        }
+      >
+        {viewport &&
+          props.lines.map((line, index) => (
+            <NativeMapLine
+              key={`${line.id} ${line.isDashed}`}
+              line={line}
+              zIndex={index}
+              metersPerPoint={getMetersPerPoint(viewport)}
+            />
+          ))}
+        {props.markers.map((marker) => (
+          <NativeMapMarker
+            key={`${marker.id} ${theme.scheme} ${JSON.stringify(marker.appearance)}`}
+            marker={marker}
+          />
+        ))}
+      </MapView>
+    </View>
   );
 }

@@ -9,6 +9,7 @@ import {
   createPinIndex,
   getClusterPositions,
   getVisibleGroups,
+  spreadPins,
   type PinGroup,
 } from './pin-clusters';
 
@@ -16,20 +17,32 @@ const clusterStrings = defineStrings('clusters', {
   cluster: { en: '{{count}} places, zoom in', de: '{{count}} Orte, vergrößern' },
 });
 
+/** Every marker is a native view, so their number is limited. */
+const MAX_MARKER_COUNT = 150;
 /** Tight enough to pass the zoom level at which clustering ends. */
 const CLUSTER_MIN_RADIUS_METERS = 40;
 
 type Props = ComponentProps<typeof CityMap> & {
-  /** Clustered. `markers`, such as the user or the selected pin, are always drawn, on top. */
+  /** Clustered, whereas `markers` are always drawn. */
   pins: MapMarker[];
+  /** This pin is enlarged, and drawn even if it belongs to a cluster. */
+  selectedPinId?: string;
 };
 
-export function ClusteredMap({ pins, markers = [], ...props }: Props): ReactNode {
+function toSelectedPin(pin: MapMarker): MapMarker {
+  const { appearance } = pin;
+  return appearance.kind === 'pin'
+    ? { ...pin, appearance: { ...appearance, isSelected: true } }
+    : pin;
+}
+
+export function ClusteredMap({ pins, selectedPinId, markers = [], ...props }: Props): ReactNode {
   const t = useStrings(clusterStrings);
   const [viewport, setViewport] = useState<MapViewport>();
   const [clusterZoom, setClusterZoom] = useState<{ cameraKey: string; bounds: Bounds }>();
   const [zoomCount, setZoomCount] = useState(0);
-  const index = createPinIndex(pins);
+  const separatePins = spreadPins(pins);
+  const index = createPinIndex(separatePins);
 
   // The zoom into a cluster holds until the owner moves the camera itself.
   const cameraKey = JSON.stringify([props.bounds, props.cameraRevision]);
@@ -50,13 +63,18 @@ export function ClusteredMap({ pins, markers = [], ...props }: Props): ReactNode
     };
   }
 
-  const groups = viewport ? getVisibleGroups(index, viewport) : [];
+  const selectedPins = separatePins.filter((pin) => pin.id === selectedPinId).map(toSelectedPin);
+  const fixedMarkers = [...markers, ...selectedPins];
+  const groups = viewport
+    ? getVisibleGroups(index, viewport, MAX_MARKER_COUNT - fixedMarkers.length)
+    : [];
+  const groupMarkers = groups.map(toMarker).filter((marker) => marker.id !== selectedPinId);
   return (
     <CityMap
       {...props}
       bounds={clusterZoom?.bounds ?? props.bounds}
       cameraRevision={(props.cameraRevision ?? 0) + zoomCount}
-      markers={[...groups.map(toMarker), ...markers]}
+      markers={[...groupMarkers, ...fixedMarkers]}
       onViewportChange={(nextViewport) => {
         setViewport(nextViewport);
         props.onViewportChange?.(nextViewport);

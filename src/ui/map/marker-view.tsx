@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../icon';
 import { Box, Text } from '../primitives';
@@ -9,6 +10,14 @@ export type MarkerAppearance =
   | { kind: 'number'; value: number }
   | { kind: 'station'; caption?: string; captionSide?: 'above' | 'below'; isEmphasised?: boolean }
   | { kind: 'user' };
+
+const Z_INDEXES = { station: 1, pin: 2, number: 3, user: 4, selectedPin: 5 };
+
+/** Depends on the appearance alone, since Android reads a marker's z-index only on creation. */
+export function getMarkerZIndex(appearance: MarkerAppearance): number {
+  const isSelectedPin = appearance.kind === 'pin' && appearance.isSelected;
+  return Z_INDEXES[isSelectedPin ? 'selectedPin' : appearance.kind];
+}
 
 const CAPTION_WIDTH = 150;
 const CAPTION_HEIGHT = 24;
@@ -98,6 +107,16 @@ export function MarkerView({ appearance }: { appearance: MarkerAppearance }): Re
     case 'station':
       return <StationMarker {...appearance} />;
     case 'user':
-      return <Disc size={20} color="posterBlue" />;
+      return (
+        <Box padding="s">
+          <Box
+            style={StyleSheet.absoluteFill}
+            borderRadius="full"
+            backgroundColor="accent"
+            opacity={0.22}
+          />
+          <Disc size={20} color="posterBlue" />
+        </Box>
+      );
   }
 }

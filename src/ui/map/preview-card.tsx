@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Box } from '../primitives';
 import { FLOATING_SHADOW, MOTION_MS } from '../theme';
 
-/** The card for the selected pin. Its owner positions it at the bottom of the map. */
+/** The card for the selected pin. It belongs in a MapFooter. */
 export function PreviewCard({ children }: { children: ReactNode }): ReactNode {
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_MS)}>
