@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { StopLocation } from '@/api/types';
 import type { ContentSection } from '@/features/content/content-sections';
+import type { DateFilter } from '@/features/events/date-filter';
 import type { JourneyPlan, PlannerEndpoint } from '@/features/journeys/endpoint';
 import type { ShortcutKind } from '@/features/journeys/shortcuts';
 import type { Boarding, LineIdentity } from '@/features/lines/line';
@@ -43,7 +44,7 @@ export type StackRoutes = {
   Search: undefined;
 
   ContentList: { section: ContentSection };
-  Weekend: undefined;
+  Weekend: { dateFilter?: DateFilter; tags?: string[] } | undefined;
 
   Nearby: undefined;
 

@@ -2,7 +2,10 @@ import type { ComponentType } from 'react';
 
 import { EssentialArticleScreen } from '@/screens/essentials/essential-article-screen';
 import { EssentialsScreen } from '@/screens/essentials/essentials-screen';
+import { ContentListScreen } from '@/screens/explore/content-list-screen';
 import { ExploreScreen } from '@/screens/explore/explore-screen';
+import { PlaceDetailScreen } from '@/screens/explore/place-detail-screen';
+import { WeekendScreen } from '@/screens/explore/weekend-screen';
 import { HistoryMapScreen } from '@/screens/history/history-map-screen';
 import { HistoryScreen } from '@/screens/history/history-screen';
 import { StoryScreen } from '@/screens/history/story-screen';
@@ -38,6 +41,8 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   Search: SearchScreen,
 
   // Explore and weekend
+  ContentList: ContentListScreen,
+  Weekend: WeekendScreen,
 
   // Nearby and map
   Nearby: NearbyScreen,
@@ -46,5 +51,6 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
 };
 
 export const FULL_SCREENS: Partial<Screens<keyof FullScreenRoutes>> = {
+  PlaceDetail: PlaceDetailScreen,
   Story: StoryScreen,
 };

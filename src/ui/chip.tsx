@@ -8,8 +8,8 @@ import { Touchable } from './touchable';
 
 type ChipProps = {
   label: string;
-  /** "radio" is one of a set, "checkbox" toggles, and "menu" opens a sheet. */
-  kind: 'radio' | 'checkbox' | 'menu';
+  /** "radio" is one of a set, "checkbox" toggles, "menu" opens a sheet, and "action" navigates. */
+  kind: 'radio' | 'checkbox' | 'menu' | 'action';
   isSelected: boolean;
   icon?: IconName;
   onPress: () => void;
@@ -18,11 +18,12 @@ type ChipProps = {
 
 export function Chip({ label, kind, isSelected, icon, onPress, onLayout }: ChipProps): ReactNode {
   const foreground = isSelected ? 'background' : 'text';
+  const isButton = kind === 'menu' || kind === 'action';
   return (
     <Touchable
       label={label}
-      role={kind === 'menu' ? 'button' : kind}
-      aria-checked={kind === 'menu' ? undefined : isSelected}
+      role={isButton ? 'button' : kind}
+      aria-checked={isButton ? undefined : isSelected}
       justifyContent="center"
       onPress={onPress}
       onLayout={onLayout}

@@ -62,7 +62,7 @@ function describeDates(
   const lastDay = getBerlinDay(end - 1);
 
   if (firstDay === lastDay || end - start < DAY_MS) {
-    const isAllDay = formatClock(start) === '00:00' && formatClock(end) === '00:00';
+    const isAllDay = formatClock(start) === '00:00' && formatClock(end - 1) === '23:59';
     const time = schedule.endsAt ? formatClockRange(start, end) : formatClock(start);
     return joinParts([formatDay(firstDay, 'shortDate', language), !isAllDay && time], ', ');
   }

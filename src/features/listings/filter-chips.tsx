@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+
+import { useTaxonomyLabel } from '@/features/content/content-labels';
+import type { ContentSummary } from '@/features/content/content-summary';
+import { DistrictChip } from '@/features/content/district-chip';
+import { useLocation } from '@/features/location/use-location';
+import { commonStrings } from '@/i18n/common.i18n';
+import { useStrings } from '@/i18n/i18n';
+import { toggleItem, uniqueBy } from '@/lib/collections';
+import { Chip, ChipRow } from '@/ui/chip';
+import type { IconName } from '@/ui/icon';
+import type { Option } from '@/ui/option-sheet';
+import { SelectChip } from '@/ui/select-chip';
+
+import { getItemType, type Filters } from './filters';
+import { listingsStrings } from './listings.i18n';
+
+const TAG_ICONS: Record<string, IconName> = {
+  free: 'tag-outline',
+  indoor: 'umbrella-outline',
+  family: 'human-male-child',
+};
+
+type ChipProps = { filters: Filters; onChange: (filters: Filters) => void };
+
+type Props = ChipProps & {
+  /** The unfiltered items, whose types are offered. */
+  items: ContentSummary[];
+};
+
+function useTypeOptions(items: ContentSummary[]): Option<string>[] {
+  const getLabel = useTaxonomyLabel();
+  const options = [...new Set(items.map(getItemType))].map((value) => ({
+    value,
+    label: getLabel(value),
+  }));
+  return uniqueBy(options, (option) => option.label).sort((first, second) =>
+    first.label.localeCompare(second.label),
+  );
+}
+
+function LocationChips({ filters, onChange }: ChipProps): ReactNode {
+  const t = useStrings(listingsStrings);
+  const { position } = useLocation();
+  return (
+    <>
+      <DistrictChip
+        district={filters.district}
+        onChange={(district) => onChange({ ...filters, district })}
+      />
+      {position && (
+        <Chip
+          kind="checkbox"
+          icon="near-me"
+          label={t('nearestFirst')}
+          isSelected={filters.isNearestFirst}
+          onPress={() => onChange({ ...filters, isNearestFirst: !filters.isNearestFirst })}
+        />
+      )}
+    </>
+  );
+}
+
+export function EventFilterChips({ items, filters, onChange }: Props): ReactNode {
+  const t = useStrings(listingsStrings);
+  const getLabel = useTaxonomyLabel();
+  const typeOptions = useTypeOptions(items);
+  return (
+    <ChipRow>
+      {Object.entries(TAG_ICONS).map(([tag, icon]) => (
+        <Chip
+          key={tag}
+          kind="checkbox"
+          icon={icon}
+          label={getLabel(tag)}
+          isSelected={filters.tags.includes(tag)}
+          onPress={() => onChange({ ...filters, tags: toggleItem(filters.tags, tag) })}
+        />
+      ))}
+      <SelectChip
+        title={t('type')}
+        placeholder={t('type')}
+        allLabel={t('allTypes')}
+        options={typeOptions}
+        value={filters.type}
+        onChange={(type) => onChange({ ...filters, type })}
+      />
+      <LocationChips filters={filters} onChange={onChange} />
+    </ChipRow>
+  );
+}
+
+export function VenueFilterChips({ items, filters, onChange }: Props): ReactNode {
+  const t = useStrings(listingsStrings);
+  const tCommon = useStrings(commonStrings);
+  const typeOptions = useTypeOptions(items);
+  return (
+    <>
+      <ChipRow>
+        {[{ value: undefined, label: tCommon('all') }, ...typeOptions].map(({ value, label }) => (
+          <Chip
+            key={label}
+            kind="radio"
+            label={label}
+            isSelected={filters.type === value}
+            onPress={() => onChange({ ...filters, type: value })}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        {items.some((item) => item.openingIntervals) && (
+          <Chip
+            kind="checkbox"
+            icon="clock-outline"
+            label={t('openNow')}
+            isSelected={filters.isOpenNow}
+            onPress={() => onChange({ ...filters, isOpenNow: !filters.isOpenNow })}
+          />
+        )}
+        <LocationChips filters={filters} onChange={onChange} />
+      </ChipRow>
+    </>
+  );
+}
