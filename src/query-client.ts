@@ -12,7 +12,17 @@ import { showToast } from '@/ui/toast';
 
 /** Only queries with `meta.isPersisted` reach the disk: never live data or coordinates. */
 export const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'query-cache' }),
+  persister: createAsyncStoragePersister({
+    key: 'query-cache',
+    // An empty cache removes the key, which would otherwise reappear after "Clear all my data".
+    serialize: (client) => (client.clientState.queries.length > 0 ? JSON.stringify(client) : ''),
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      setItem: (key, value) =>
+        value ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
+  }),
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: (query) =>

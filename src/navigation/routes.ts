@@ -52,6 +52,7 @@ export type StackRoutes = {
   ItineraryDetail: { id: string };
   MyItineraries: undefined;
   ItineraryEditor: { id: string };
+  AddStop: { itineraryId: string };
   SavedPlaces: undefined;
   About: undefined;
 };

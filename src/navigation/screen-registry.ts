@@ -9,10 +9,16 @@ import { WeekendScreen } from '@/screens/explore/weekend-screen';
 import { HistoryMapScreen } from '@/screens/history/history-map-screen';
 import { HistoryScreen } from '@/screens/history/history-screen';
 import { StoryScreen } from '@/screens/history/story-screen';
+import { ItinerariesScreen } from '@/screens/itineraries/itineraries-screen';
+import { ItineraryDetailScreen } from '@/screens/itineraries/itinerary-detail-screen';
+import { ItineraryEditorScreen } from '@/screens/itineraries/itinerary-editor-screen';
+import { MyItinerariesScreen } from '@/screens/itineraries/my-itineraries-screen';
 import { MapScreen } from '@/screens/map/map-screen';
+import { AboutScreen } from '@/screens/more/about-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
-import { NewsArticleScreen } from '@/screens/news/news-article-screen';
+import { SavedPlacesScreen } from '@/screens/more/saved-places-screen';
 import { NearbyScreen } from '@/screens/nearby/nearby-screen';
+import { NewsArticleScreen } from '@/screens/news/news-article-screen';
 import { NewsScreen } from '@/screens/news/news-screen';
 import { SearchScreen } from '@/screens/search/search-screen';
 import { TransportScreen } from '@/screens/transport/transport-screen';
@@ -48,6 +54,12 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   Nearby: NearbyScreen,
 
   // Itineraries and More
+  Itineraries: ItinerariesScreen,
+  ItineraryDetail: ItineraryDetailScreen,
+  MyItineraries: MyItinerariesScreen,
+  ItineraryEditor: ItineraryEditorScreen,
+  SavedPlaces: SavedPlacesScreen,
+  About: AboutScreen,
 };
 
 export const FULL_SCREENS: Partial<Screens<keyof FullScreenRoutes>> = {

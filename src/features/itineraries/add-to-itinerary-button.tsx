@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { useStrings } from '@/i18n/i18n';
 import { joinParts } from '@/lib/format';
-import { getDistanceMeters } from '@/lib/geo';
 import { useServices } from '@/services/services';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -11,7 +10,7 @@ import { Sheet } from '@/ui/sheet';
 import { showToast } from '@/ui/toast';
 
 import { itineraryStrings } from './itineraries.i18n';
-import type { UserItinerary } from './itinerary';
+import { hasStopAt, type UserItinerary } from './itinerary';
 import { NameForm } from './name-form';
 import type { NewStop } from './use-create-stop';
 import { useAddStop, useCreateItinerary, useItineraries } from './use-itineraries';
@@ -70,7 +69,7 @@ export function AddToItineraryButton({
               title={itineraryName}
               subtitle={joinParts([
                 t('stopCount', { count: stops.length }),
-                stops.some((other) => getDistanceMeters(other, stop) === 0) && t('alreadyIncluded'),
+                hasStopAt(stops, stop) && t('alreadyIncluded'),
               ])}
               icon="map-marker-path"
               trailing={<Icon name="plus-circle-outline" color="accent" />}

@@ -9,6 +9,7 @@ export const itineraryStrings = defineStrings('itineraries', {
 
   addToItinerary: { en: 'Add to itinerary', de: 'Zur Tour hinzufügen' },
   addedTo: { en: 'Added to “{{name}}”', de: 'Zu „{{name}}“ hinzugefügt' },
+  addNamedStop: { en: 'Add {{name}}', de: '{{name}} hinzufügen' },
   alreadyIncluded: { en: 'already included', de: 'schon dabei' },
   open: { en: 'Open', de: 'Öffnen' },
 
@@ -29,7 +30,7 @@ export const itineraryStrings = defineStrings('itineraries', {
   routeMap: { en: 'Map of the stops', de: 'Karte der Stopps' },
   stay: { en: 'stay {{duration}}', de: '{{duration}} vor Ort' },
   walk: { en: 'Walk {{duration}}', de: '{{duration}} zu Fuß' },
-  estimate: { en: 'About {{duration}} · estimate', de: 'Etwa {{duration}} · geschätzt' },
+  estimate: { en: 'About {{duration}} · estimate', de: 'ca. {{duration}} · geschätzt' },
   showJourney: { en: 'show the way to {{name}}', de: 'Weg anzeigen: {{name}}' },
   closedThen: { en: 'Closed then', de: 'Dann geschlossen' },
   opensLater: { en: 'Closed then · opens {{time}}', de: 'Dann geschlossen · öffnet {{time}}' },
@@ -39,7 +40,6 @@ export const itineraryStrings = defineStrings('itineraries', {
 
   start: { en: 'Start', de: 'Start' },
   startsAt: { en: 'Starts {{time}}', de: 'Start {{time}}' },
-  endsAt: { en: 'ends {{time}}', de: 'bis {{time}}' },
   startTime: { en: 'Start time', de: 'Startzeit' },
   date: { en: 'Date', de: 'Datum' },
   hasDate: { en: 'Plan for a specific day', de: 'Für einen bestimmten Tag planen' },
@@ -52,10 +52,16 @@ export const itineraryStrings = defineStrings('itineraries', {
   shortenStay: { en: 'Shorter stay', de: 'Kürzer bleiben' },
   extendStay: { en: 'Longer stay', de: 'Länger bleiben' },
   showPlace: { en: 'About this place', de: 'Mehr zu diesem Ort' },
+  directionsToStop: { en: 'Directions from my location', de: 'Route von meinem Standort' },
   removeStop: { en: 'Remove stop', de: 'Stopp entfernen' },
 
   options: { en: 'Itinerary options', de: 'Optionen für die Tour' },
   rename: { en: 'Rename', de: 'Umbenennen' },
-  saveName: { en: 'Save name', de: 'Namen speichern' },
   deleteItinerary: { en: 'Delete itinerary', de: 'Tour löschen' },
+  deleteTitle: { en: 'Delete “{{name}}”?', de: '„{{name}}“ löschen?' },
+  deleteMessage: {
+    en: 'The itinerary and its stops are deleted from this phone. This cannot be undone.',
+    de: 'Die Tour wird mit allen Stopps von diesem Handy gelöscht. Das lässt sich nicht rückgängig machen.',
+  },
+  copied: { en: 'Copied to My itineraries', de: 'In „Meine Touren“ kopiert' },
 });

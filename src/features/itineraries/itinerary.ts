@@ -1,6 +1,7 @@
 import type { ContentImage, ItineraryStop } from '@/api/types';
 import type { CalendarDay, ClockTime } from '@/lib/berlin-time';
 import { moveItem } from '@/lib/collections';
+import type { Point } from '@/lib/geo';
 
 export const MAX_STOP_COUNT = 20;
 export const MAX_NAME_LENGTH = 60;
@@ -44,6 +45,10 @@ export function validateName(name: string): NameError | undefined {
 
 export function truncateName(name: string): string {
   return [...name].slice(0, MAX_NAME_LENGTH).join('');
+}
+
+export function hasStopAt(stops: UserStop[], point: Point): boolean {
+  return stops.some(({ lat, lng }) => lat === point.lat && lng === point.lng);
 }
 
 /** The only function that adds a stop, and so the only one that enforces MAX_STOP_COUNT. */

@@ -14,5 +14,6 @@ export const savedPlacesStrings = defineStrings('savedPlaces', {
     en: 'Tap the bookmark on a place or an event to keep it here, offline too.',
     de: 'Tippe bei einem Ort oder Event auf das Lesezeichen. Dann findest du ihn hier, auch offline.',
   },
-  explore: { en: 'Explore Berlin', de: 'Berlin entdecken' },
+  explore: { en: 'Discover places', de: 'Orte entdecken' },
+  sheetTitle: { en: 'Saved place', de: 'Gemerkter Ort' },
 });

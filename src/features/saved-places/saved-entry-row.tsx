@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+
+import { ContentRow } from '@/features/content/content-row';
+import { useLocation } from '@/features/location/use-location';
+import { useLanguage, useStrings } from '@/i18n/i18n';
+import { formatDistance, joinParts } from '@/lib/format';
+import { getDistanceMeters } from '@/lib/geo';
+import { IconTile } from '@/ui/icon-tile';
+import { Box, Row, Text } from '@/ui/primitives';
+import { Touchable } from '@/ui/touchable';
+
+import type { SavedEntry } from './saved-entries';
+import { savedPlacesStrings } from './saved-places.i18n';
+
+/** The size of a ContentRow's thumbnail, since both kinds of row share a list. */
+const TILE_SIZE = 84;
+
+type Props = { entry: SavedEntry; trailing: ReactNode; onPress: () => void };
+
+export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
+  const t = useStrings(savedPlacesStrings);
+  const language = useLanguage();
+  const { position } = useLocation();
+  const distanceMeters = position && entry.position && getDistanceMeters(position, entry.position);
+
+  if (entry.item) {
+    return (
+      <ContentRow
+        item={entry.item}
+        distanceMeters={distanceMeters}
+        scheduleLine={
+          entry.isListed ? undefined : { status: t('notListed'), statusColor: 'warning' }
+        }
+        trailing={trailing}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const whereabouts = joinParts([
+    entry.place.address,
+    distanceMeters !== undefined && formatDistance(distanceMeters, language),
+  ]);
+  return (
+    <Row paddingLeft="l" paddingRight="xs">
+      <Touchable
+        label={joinParts([entry.name, entry.categoryLabel, whereabouts], ', ')}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap="m"
+        paddingVertical="s"
+        onPress={onPress}
+      >
+        <IconTile {...entry.pinStyle} size={TILE_SIZE} />
+        <Box flex={1} gap="xxs">
+          <Text variant="kicker">{entry.categoryLabel}</Text>
+          <Text variant="bodyStrong" lineHeight={20}>
+            {entry.name}
+          </Text>
+          {whereabouts ? <Text variant="caption">{whereabouts}</Text> : null}
+        </Box>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
