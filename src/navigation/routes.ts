@@ -59,7 +59,8 @@ export type StackRoutes = {
 
 /** Cover the tab bar, and draw their own header above a map or an image. */
 export type FullScreenRoutes = {
-  JourneyDetail: { plan: JourneyPlan; isSavedPlan?: boolean };
+  /** `source` is absent for a saved plan. */
+  JourneyDetail: { plan: JourneyPlan; source?: { sourceName: string; receivedAt: number } };
   /** A venue, event or weekend pick. */
   PlaceDetail: { id: string };
   Story: { id: string };

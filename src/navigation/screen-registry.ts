@@ -21,6 +21,16 @@ import { NearbyScreen } from '@/screens/nearby/nearby-screen';
 import { NewsArticleScreen } from '@/screens/news/news-article-screen';
 import { NewsScreen } from '@/screens/news/news-screen';
 import { SearchScreen } from '@/screens/search/search-screen';
+import { DisruptionsScreen } from '@/screens/transport/disruptions-screen';
+import { EditFavouritesScreen } from '@/screens/transport/edit-favourites-screen';
+import { EndpointSearchScreen } from '@/screens/transport/endpoint-search-screen';
+import { JourneyDetailScreen } from '@/screens/transport/journey-detail-screen';
+import { JourneyPlannerScreen } from '@/screens/transport/journey-planner-screen';
+import { LineInfoScreen } from '@/screens/transport/line-info-screen';
+import { RecentJourneysScreen } from '@/screens/transport/recent-journeys-screen';
+import { ShortcutsScreen } from '@/screens/transport/shortcuts-screen';
+import { StationBoardScreen } from '@/screens/transport/station-board-screen';
+import { StationSearchScreen } from '@/screens/transport/station-search-screen';
 import { TransportScreen } from '@/screens/transport/transport-screen';
 
 import type { AppRoutes, FullScreenRoutes, HomeRoutes, ScreenProps, StackRoutes } from './routes';
@@ -37,6 +47,15 @@ export const HOME_SCREENS: Screens<keyof HomeRoutes> = {
 
 export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   // Transport
+  Disruptions: DisruptionsScreen,
+  EditFavourites: EditFavouritesScreen,
+  EndpointSearch: EndpointSearchScreen,
+  JourneyPlanner: JourneyPlannerScreen,
+  LineInfo: LineInfoScreen,
+  RecentJourneys: RecentJourneysScreen,
+  Shortcuts: ShortcutsScreen,
+  StationBoard: StationBoardScreen,
+  StationSearch: StationSearchScreen,
 
   // News, history, essentials and search
   NewsArticle: NewsArticleScreen,
@@ -63,6 +82,7 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
 };
 
 export const FULL_SCREENS: Partial<Screens<keyof FullScreenRoutes>> = {
+  JourneyDetail: JourneyDetailScreen,
   PlaceDetail: PlaceDetailScreen,
   Story: StoryScreen,
 };

@@ -8,7 +8,7 @@ export const CURRENT_LOCATION = 'currentLocation';
 
 export type PlannerEndpoint = Endpoint | typeof CURRENT_LOCATION;
 
-/** A journey together with the search that found it, so that it can be found again. */
+/** A journey with the search that found it. An end at the user's position has an empty name. */
 export type JourneyPlan = {
   from: Endpoint;
   to: Endpoint;

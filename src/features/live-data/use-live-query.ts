@@ -19,6 +19,8 @@ type LiveState<Data> =
   | { status: 'unavailable'; data?: undefined; failure: LiveFailure };
 
 export type LiveQuery<Data> = LiveState<Data> & {
+  /** The phone's time of the last successful request. */
+  receivedAt: number;
   isFetching: boolean;
   refresh: () => Promise<unknown>;
 };
@@ -28,6 +30,8 @@ type Options<Data> = {
   fetchData: (context: RequestContext) => Promise<Data>;
   isEnabled?: boolean;
   intervalMs?: number;
+  /** Data that another request has just returned. */
+  initial?: { data: Data; receivedAt: number };
 };
 
 /**
@@ -49,6 +53,8 @@ export function useLiveQuery<Data>(options: Options<Data>): LiveQuery<Data> {
     staleTime: intervalMs / 2,
     gcTime: 2 * intervalMs,
     refetchInterval: intervalMs,
+    initialData: options.initial?.data,
+    initialDataUpdatedAt: options.initial?.receivedAt,
   });
   const isExpired = useHasPassed(dataUpdatedAt + 2 * intervalMs);
 
@@ -62,5 +68,5 @@ export function useLiveQuery<Data>(options: Options<Data>): LiveQuery<Data> {
     return { status: 'ready', data };
   }
 
-  return { ...getState(), isFetching, refresh: () => refetch() };
+  return { ...getState(), receivedAt: dataUpdatedAt, isFetching, refresh: () => refetch() };
 }

@@ -1,0 +1,145 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { TransportSourceNote, UnavailableState } from '@/features/live-data/live-states';
+import type { LiveFailure } from '@/features/live-data/use-live-query';
+import { updateSettings } from '@/features/settings/settings-store';
+import { useStrings } from '@/i18n/i18n';
+import { Button } from '@/ui/button';
+import { Box, Row } from '@/ui/primitives';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { ScreenScrollView } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+
+import type { JourneyPlan } from './endpoint';
+import { JourneyOption, JourneyOptionsSkeleton } from './journey-option';
+import { useJourneyResults, type JourneySearch } from './journey-queries';
+import { plannerStrings } from './planner.i18n';
+import { useRecordSearch, type SearchedRoute } from './recent-searches';
+
+const NO_STOP = {
+  icon: 'map-marker-off-outline',
+  title: 'noStopTitle',
+  message: 'noStopMessage',
+} as const;
+
+/** Failures that the user resolves by changing the search, not by retrying it. */
+const SEARCH_PROBLEMS = {
+  SAME_ORIGIN_AND_DESTINATION: {
+    icon: 'map-marker-check-outline',
+    title: 'sameEndsTitle',
+    message: 'sameEndsMessage',
+  },
+  DATE_OUTSIDE_TIMETABLE: {
+    icon: 'calendar-remove-outline',
+    title: 'outsideTimetableTitle',
+    message: 'outsideTimetableMessage',
+  },
+  NO_STOP_NEARBY: NO_STOP,
+  STOP_NOT_FOUND: NO_STOP,
+} as const;
+
+function isSearchProblem(failure: LiveFailure): failure is keyof typeof SEARCH_PROBLEMS {
+  return failure in SEARCH_PROBLEMS;
+}
+
+function NoJourneyState({ search }: { search: JourneySearch }): ReactNode {
+  const t = useStrings(plannerStrings);
+  const resetProducts = {
+    label: t('allowAllProducts'),
+    onPress: () => updateSettings({ productFilters: [] }),
+  };
+  return (
+    <StateView
+      icon="routes"
+      title={t(search.stepFree ? 'noStepFreeTitle' : 'noJourneyTitle')}
+      message={t('noJourneyMessage')}
+      action={search.products.length > 0 ? resetProducts : undefined}
+    />
+  );
+}
+
+type Props = {
+  /** Identifies the search. Pass it as `key` too, so that a new search starts at its first page. */
+  searchKey: string;
+  search: JourneySearch;
+  route: SearchedRoute;
+  onOpenJourney: (plan: JourneyPlan, source: { sourceName: string; receivedAt: number }) => void;
+};
+
+export function JourneyResults({
+  searchKey,
+  search,
+  route: { from, to },
+  onOpenJourney,
+}: Props): ReactNode {
+  const t = useStrings(plannerStrings);
+  const recordSearch = useRecordSearch();
+  const [pagedSearch, setPagedSearch] = useState<JourneySearch>();
+  const results = useJourneyResults(searchKey, pagedSearch ?? search);
+  const refreshControl = usePullToRefresh(results.refresh);
+
+  const hasJourneys = Boolean(results.data?.journeys.length);
+  useEffect(() => {
+    if (hasJourneys) recordSearch({ from, to });
+  }, [hasJourneys, from, to, recordSearch]);
+
+  function renderContent(): ReactNode {
+    if (results.status === 'loading') return <JourneyOptionsSkeleton />;
+    if (results.status === 'unavailable') {
+      if (!isSearchProblem(results.failure)) return <UnavailableState query={results} />;
+      const { icon, title, message } = SEARCH_PROBLEMS[results.failure];
+      return <StateView icon={icon} title={t(title)} message={t(message)} />;
+    }
+
+    const {
+      journeys,
+      earlierCursor,
+      laterCursor,
+      sourceName,
+      search: answeredSearch,
+    } = results.data;
+    if (journeys.length === 0) return <NoJourneyState search={search} />;
+    const { from, to, products, stepFree } = answeredSearch;
+    const pages = [
+      { label: t('earlier'), icon: 'arrow-up', cursor: earlierCursor },
+      { label: t('later'), icon: 'arrow-down', cursor: laterCursor },
+    ] as const;
+    return (
+      <Box flexGrow={1} gap="s" paddingHorizontal="l" paddingTop="s">
+        {journeys.map((journey, index) => (
+          <JourneyOption
+            key={index}
+            journey={journey}
+            onPress={() =>
+              onOpenJourney(
+                { from, to, products, stepFree, journey },
+                { sourceName, receivedAt: results.receivedAt },
+              )
+            }
+          />
+        ))}
+        <Row gap="s">
+          {pages
+            .filter((page) => page.cursor)
+            .map(({ label, icon, cursor }) => (
+              <Button
+                key={label}
+                variant="secondary"
+                flex={1}
+                label={label}
+                icon={icon}
+                onPress={() => setPagedSearch({ ...answeredSearch, cursor })}
+              />
+            ))}
+        </Row>
+      </Box>
+    );
+  }
+
+  return (
+    <ScreenScrollView key={pagedSearch?.cursor} refreshControl={refreshControl}>
+      {renderContent()}
+      <TransportSourceNote sourceName={results.data?.sourceName} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,45 @@
+import type { PlaceMatch, Stop } from '@/api/types';
+import {
+  useRemoteSearch,
+  useStopSearch,
+  type RemoteList,
+} from '@/features/stations/station-queries';
+import { normalizeText } from '@/lib/normalize-text';
+import { useServices } from '@/services/services';
+
+/** Stops that come before addresses and places, unless the query has a house number. */
+const LEADING_STOP_COUNT = 5;
+
+export type EndpointMatch = (Stop & { kind: 'stop' }) | PlaceMatch;
+
+/** Exact names first, then addresses, the best stops, streets and places, and the other stops. */
+export function mergeMatches(query: string, stops: Stop[], places: PlaceMatch[]): EndpointMatch[] {
+  const stopMatches = stops.map((stop) => ({ ...stop, kind: 'stop' as const }));
+  const matches: EndpointMatch[] = [
+    ...places.filter((place) => place.kind === 'address'),
+    ...stopMatches.slice(0, LEADING_STOP_COUNT),
+    ...places.filter((place) => place.kind !== 'address'),
+    ...stopMatches.slice(LEADING_STOP_COUNT),
+  ];
+  const isExact = (match: EndpointMatch): boolean =>
+    normalizeText(match.name) === normalizeText(query);
+  return [...matches.filter(isExact), ...matches.filter((match) => !isExact(match))];
+}
+
+/** Stops, addresses and places in one list. It fails only if it has nothing to show. */
+export function useEndpointSearch(query: string): RemoteList<EndpointMatch> {
+  const { places } = useServices();
+  const stopSearch = useStopSearch(query);
+  const placeSearch = useRemoteSearch('places', query, (text, signal) =>
+    places.searchPlaces(text, signal),
+  );
+
+  const matches = mergeMatches(query, stopSearch.results ?? [], placeSearch.results ?? []);
+  const isComplete = stopSearch.results !== undefined && placeSearch.results !== undefined;
+  return {
+    results: matches.length > 0 || isComplete ? matches : undefined,
+    failure: matches.length > 0 ? undefined : (stopSearch.failure ?? placeSearch.failure),
+    isFetching: stopSearch.isFetching || placeSearch.isFetching,
+    refresh: () => Promise.all([stopSearch.refresh(), placeSearch.refresh()]),
+  };
+}

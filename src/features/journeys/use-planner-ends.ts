@@ -1,0 +1,31 @@
+import { useLocation } from '@/features/location/use-location';
+import { useFavourites } from '@/features/stations/favourites';
+
+import { CURRENT_LOCATION, getEndpointKey, type Endpoint, type PlannerEndpoint } from './endpoint';
+
+type Ends<End> = { from?: End; to?: End };
+
+type PlannerEnds = Ends<PlannerEndpoint> & {
+  /** An end is missing here while it is the current location and that is unknown. */
+  resolved: Ends<Endpoint>;
+  isLocating: boolean;
+};
+
+/**
+ * The start defaults to the user's position or, without one, to the first favourite.
+ * The city-centre fallback is never used as a position.
+ */
+export function usePlannerEnds({ from: chosenFrom, to }: Ends<PlannerEndpoint>): PlannerEnds {
+  const { status, position } = useLocation();
+  const favourites = useFavourites();
+  const isLocating = status === 'locating';
+
+  const defaultFrom = position || isLocating ? CURRENT_LOCATION : favourites?.[0];
+  const isDefaultUsable =
+    defaultFrom && (!to || getEndpointKey(to) !== getEndpointKey(defaultFrom));
+  const from = chosenFrom ?? (isDefaultUsable ? defaultFrom : undefined);
+  const resolveEnd = (end: PlannerEndpoint | undefined): Endpoint | undefined =>
+    end === CURRENT_LOCATION ? position && { ...position, name: '' } : end;
+
+  return { from, to, resolved: { from: resolveEnd(from), to: resolveEnd(to) }, isLocating };
+}
