@@ -9,6 +9,7 @@ import { WeekendScreen } from '@/screens/explore/weekend-screen';
 import { HistoryMapScreen } from '@/screens/history/history-map-screen';
 import { HistoryScreen } from '@/screens/history/history-screen';
 import { StoryScreen } from '@/screens/history/story-screen';
+import { AddStopScreen } from '@/screens/itineraries/add-stop-screen';
 import { ItinerariesScreen } from '@/screens/itineraries/itineraries-screen';
 import { ItineraryDetailScreen } from '@/screens/itineraries/itinerary-detail-screen';
 import { ItineraryEditorScreen } from '@/screens/itineraries/itinerary-editor-screen';
@@ -77,6 +78,7 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   ItineraryDetail: ItineraryDetailScreen,
   MyItineraries: MyItinerariesScreen,
   ItineraryEditor: ItineraryEditorScreen,
+  AddStop: AddStopScreen,
   SavedPlaces: SavedPlacesScreen,
   About: AboutScreen,
 };

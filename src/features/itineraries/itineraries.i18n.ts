@@ -10,6 +10,7 @@ export const itineraryStrings = defineStrings('itineraries', {
   addToItinerary: { en: 'Add to itinerary', de: 'Zur Tour hinzufügen' },
   addedTo: { en: 'Added to “{{name}}”', de: 'Zu „{{name}}“ hinzugefügt' },
   addNamedStop: { en: 'Add {{name}}', de: '{{name}} hinzufügen' },
+  station: { en: 'Station', de: 'Haltestelle' },
   alreadyIncluded: { en: 'already included', de: 'schon dabei' },
   open: { en: 'Open', de: 'Öffnen' },
 

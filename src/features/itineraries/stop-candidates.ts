@@ -3,12 +3,15 @@ import { getContentPinStyle, type PinStyle } from '@/features/content/content-pi
 import { useContentSummaries } from '@/features/content/content-queries';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { hasEnded } from '@/features/content/schedule';
+import type { EndpointMatch } from '@/features/journeys/use-endpoint-search';
 import { useSavedEntries, type SavedEntry } from '@/features/saved-places/saved-entries';
 import { useContentSearch } from '@/features/search/use-content-search';
+import { useStrings } from '@/i18n/i18n';
 import { useNow } from '@/lib/clock';
 import { joinParts } from '@/lib/format';
 import { getDistanceMeters, hasPosition, type Point } from '@/lib/geo';
 
+import { itineraryStrings } from './itineraries.i18n';
 import { hasStopAt, type UserStop } from './itinerary';
 import type { NewStop } from './use-create-stop';
 
@@ -71,4 +74,13 @@ export function useGuideCandidates(query: string): StopCandidate[] | undefined {
     .filter(hasPosition)
     .slice(0, MAX_GUIDE_COUNT)
     .map(createItemCandidate);
+}
+
+export function useCreateEndpointCandidate(): (match: EndpointMatch) => StopCandidate {
+  const t = useStrings(itineraryStrings);
+  return (match) => ({
+    stop: { name: match.name, lat: match.lat, lng: match.lng },
+    description: match.kind === 'stop' ? t('station') : (match.area ?? ''),
+    pinStyle: { icon: match.kind === 'stop' ? 'train' : 'map-marker', color: 'posterNavy' },
+  });
 }

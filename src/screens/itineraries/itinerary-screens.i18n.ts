@@ -36,5 +36,22 @@ export const itineraryScreenStrings = defineStrings('itineraryScreens', {
     de: '{{stopCount}} von {{maxStopCount}} Stopps',
   },
   searchPlaceholder: { en: 'Place, station or address', de: 'Ort, Haltestelle oder Adresse' },
+  nearStop: { en: 'Near {{name}}', de: 'In der Nähe: {{name}}' },
+  inCentre: { en: 'In the city centre', de: 'Im Stadtzentrum' },
+  fromGuide: { en: 'From the guide', de: 'Aus dem Guide' },
+  endpoints: { en: 'Stations and addresses', de: 'Haltestellen und Adressen' },
+  endpointCredit: {
+    en: 'Stations: VBB. Addresses: © OpenStreetMap contributors.',
+    de: 'Haltestellen: VBB. Adressen: © OpenStreetMap-Mitwirkende.',
+  },
+  endpointFailure: {
+    en: 'Stations and addresses cannot be searched right now',
+    de: 'Haltestellen und Adressen lassen sich gerade nicht suchen',
+  },
+  noMatchTitle: { en: 'Nothing found', de: 'Nichts gefunden' },
+  noMatchMessage: {
+    en: 'Check the spelling, or try a street or a station.',
+    de: 'Prüfe die Schreibweise oder versuch es mit einer Straße oder Haltestelle.',
+  },
   stopAdded: { en: '{{name}} added', de: '{{name}} hinzugefügt' },
 });
