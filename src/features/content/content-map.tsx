@@ -26,12 +26,15 @@ type Props = {
   items: ContentSummary[];
   /** The map opens on this item, with its preview card. */
   initialSelectedId?: string;
+  /** What the map frames while no item is preselected; by default, all items. */
+  overviewPoints?: Point[];
   lines?: MapLine[];
   onOpen: (item: ContentSummary) => void;
 };
 
 /** The items' pins, the user, and a preview card for the selected pin. Fills its parent. */
-export function ContentMap({ items, initialSelectedId, lines, onOpen }: Props): ReactNode {
+export function ContentMap(props: Props): ReactNode {
+  const { items, initialSelectedId, overviewPoints, lines, onOpen } = props;
   const t = useStrings(contentStrings);
   const bottomPadding = useBottomInset() + MAP_MARGIN;
   const userMarkers = useUserMarkers();
@@ -41,7 +44,7 @@ export function ContentMap({ items, initialSelectedId, lines, onOpen }: Props): 
   const locatedItems = items.filter(hasPosition);
   const selectedItem = locatedItems.find((item) => item.id === selectedId);
   const initialItem = locatedItems.find((item) => item.id === initialSelectedId);
-  const framedPoints = initialItem ? [initialItem] : locatedItems;
+  const framedPoints = initialItem ? [initialItem] : (overviewPoints ?? locatedItems);
 
   function toMarker(item: ContentSummary & Point): MapMarker {
     return {
