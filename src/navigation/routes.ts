@@ -7,6 +7,7 @@ import type { DateFilter } from '@/features/events/date-filter';
 import type { JourneyPlan, PlannerEndpoint } from '@/features/journeys/endpoint';
 import type { ShortcutKind } from '@/features/journeys/shortcuts';
 import type { Boarding, LineIdentity } from '@/features/lines/line';
+import type { MapItem } from '@/features/map/map-items';
 
 export type TabRoutes = {
   ExploreTab: undefined;
@@ -20,7 +21,7 @@ export type HomeRoutes = {
   Explore: undefined;
   Transport: undefined;
   News: undefined;
-  Map: undefined;
+  Map: { searchResult: MapItem } | undefined;
   More: undefined;
 };
 
@@ -47,6 +48,7 @@ export type StackRoutes = {
   Weekend: { dateFilter?: DateFilter; tags?: string[] } | undefined;
 
   Nearby: undefined;
+  MapSearch: undefined;
 
   Itineraries: undefined;
   ItineraryDetail: { id: string };

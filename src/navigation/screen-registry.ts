@@ -15,6 +15,7 @@ import { ItineraryDetailScreen } from '@/screens/itineraries/itinerary-detail-sc
 import { ItineraryEditorScreen } from '@/screens/itineraries/itinerary-editor-screen';
 import { MyItinerariesScreen } from '@/screens/itineraries/my-itineraries-screen';
 import { MapScreen } from '@/screens/map/map-screen';
+import { MapSearchScreen } from '@/screens/map/map-search-screen';
 import { AboutScreen } from '@/screens/more/about-screen';
 import { MoreScreen } from '@/screens/more/more-screen';
 import { SavedPlacesScreen } from '@/screens/more/saved-places-screen';
@@ -72,6 +73,7 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
 
   // Nearby and map
   Nearby: NearbyScreen,
+  MapSearch: MapSearchScreen,
 
   // Itineraries and More
   Itineraries: ItinerariesScreen,

@@ -8,6 +8,7 @@ import { NEIGHBOURHOODS, PARKS, WATERWAYS } from './landscape';
 import { streets } from './streets.json';
 
 const BERLIN_METERS_PER_PIXEL_AT_ZOOM_0 = 95_250;
+const MAX_ROAD_WIDTH = 12;
 const MIN_LABEL_ZOOM = 11.5;
 
 /** Replaces the tile server: bus routes as streets, with a few waterways, parks and names. */
@@ -33,13 +34,14 @@ export function LeafletBaseLayer(): ReactNode {
       ))}
       <Polyline
         positions={streets as PolylineData[]}
-        pathOptions={{ color: colors.mapRoad, weight: toPixels(34) }}
+        pathOptions={{ color: colors.mapRoad, weight: Math.min(toPixels(28), MAX_ROAD_WIDTH) }}
       />
       {zoom >= MIN_LABEL_ZOOM &&
         Object.entries(NEIGHBOURHOODS).map(([name, position]) => (
           <Marker
             key={name}
             position={position}
+            zIndexOffset={1000}
             interactive={false}
             keyboard={false}
             icon={divIcon({

@@ -103,6 +103,7 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
             <Polyline
               positions={line.polyline}
               interactive={false}
+              smoothFactor={0.3}
               pathOptions={{
                 color: line.color,
                 weight: line.width,

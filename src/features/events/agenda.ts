@@ -20,7 +20,7 @@ function isOngoing(item: ContentSummary): boolean {
   return end - start > (item.category === 'exhibition' ? DAY_MS : MAX_DAILY_LISTING_MS);
 }
 
-function hasKnownDays(item: ContentSummary): boolean {
+export function hasKnownDays(item: ContentSummary): boolean {
   return item.startsAt !== undefined || item.openingIntervals !== undefined;
 }
 

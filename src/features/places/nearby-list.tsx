@@ -2,42 +2,25 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import type { NearbyPlace } from '@/api/types';
-import { formatScheduleLine, ScheduleText } from '@/features/content/schedule-line';
 import { useStrings } from '@/i18n/i18n';
 import { joinParts } from '@/lib/format';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
-import { PinRow } from '@/ui/map/pin-row';
-import { Box, Divider, Text } from '@/ui/primitives';
+import { PinRowSeparator } from '@/ui/map/pin-row';
+import { Box, Text } from '@/ui/primitives';
 import { useBottomInset } from '@/ui/use-bottom-inset';
 import { useOpenLink } from '@/ui/use-system-actions';
 
 import type { NearbyFilters } from './nearby-filters';
 import { NearbyListState } from './nearby-list-state';
 import { nearbyStrings } from './nearby.i18n';
-import { getPlacePinStyle, usePlaceName } from './place-labels';
-import { useDescribePlaceStatus } from './place-status';
+import { PlaceRow } from './place-row';
 import { placesStrings } from './places.i18n';
 import type { NearbyResults } from './use-nearby-places';
 
 const DUTY_PHARMACY_URL = 'https://www.aponet.de/apotheke/notdienstsuche';
 /** The server's limit for one search. */
 const MAX_RESULT_COUNT = 100;
-
-function PlaceRow({ place, onPress }: { place: NearbyPlace; onPress: () => void }): ReactNode {
-  const name = usePlaceName()(place);
-  const status = useDescribePlaceStatus()(place);
-  return (
-    <PinRow
-      {...getPlacePinStyle(place.category)}
-      title={name}
-      label={joinParts([name, formatScheduleLine(status)], ', ')}
-      onPress={onPress}
-    >
-      <ScheduleText line={status} />
-    </PinRow>
-  );
-}
 
 function DutyPharmacyLink(): ReactNode {
   const t = useStrings(nearbyStrings);
@@ -71,10 +54,6 @@ function ListFooter({ count }: { count: number }): ReactNode {
   );
 }
 
-function RowSeparator(): ReactNode {
-  return <Divider style={{ marginLeft: 64 }} />;
-}
-
 type Props = {
   results: NearbyResults;
   filters: NearbyFilters;
@@ -100,7 +79,7 @@ export function NearbyList({
       renderItem={({ item }: { item: NearbyPlace }) => (
         <PlaceRow place={item} onPress={() => onSelect(item)} />
       )}
-      ItemSeparatorComponent={RowSeparator}
+      ItemSeparatorComponent={PinRowSeparator}
       ListHeaderComponent={
         <Box>
           {banner}

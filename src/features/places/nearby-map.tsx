@@ -7,8 +7,10 @@ import { useStrings } from '@/i18n/i18n';
 import {
   getBoundsAround,
   getBoundsCentre,
+  getBoundsOf,
   getDistanceMeters,
   getPointOnCircle,
+  scaleBounds,
   type Point,
 } from '@/lib/geo';
 import type { MapMarker } from '@/services/map-view';
@@ -21,9 +23,10 @@ import { nearbyStrings } from './nearby.i18n';
 import { getPlacePinStyle, usePlaceName } from './place-labels';
 
 const CIRCLE_SEGMENT_COUNT = 72;
-/** Leaves room around the circle for the pins on its edge. */
-const CAMERA_RADIUS_FACTOR = 1.12;
-const FOCUS_RADIUS_METERS = 120;
+/** These leave room for the pins on the edge of the framed area. */
+const CIRCLE_MARGIN_FACTOR = 1.12;
+const FOCUS_MARGIN_FACTOR = 1.5;
+const MIN_FOCUS_RADIUS_METERS = 200;
 /** "Search this area" appears once the map is this fraction of the radius off the search. */
 const NEW_AREA_FRACTION = 0.3;
 
@@ -41,7 +44,7 @@ type Props = {
   radiusMeters: number;
   places: NearbyPlace[] | undefined;
   selectedId: string | undefined;
-  /** The camera shows this point instead of the whole circle. */
+  /** The camera frames the way from `centre` to this point instead of the whole circle. */
   focus: Point | undefined;
   cameraRevision: number;
   sheetHeight: number;
@@ -72,6 +75,9 @@ export function NearbyMap(props: Props): ReactNode {
     appearance: { kind: 'station', isEmphasised: true },
     label: t('searchCentre'),
   };
+  const bounds = focus
+    ? getBoundsOf([centre, focus], MIN_FOCUS_RADIUS_METERS)
+    : getBoundsAround(centre, radiusMeters);
   const polyline = createCircle(centre, radiusMeters);
   const isOffCentre = (point: Point): boolean =>
     getDistanceMeters(point, centre) > radiusMeters * NEW_AREA_FRACTION;
@@ -80,19 +86,15 @@ export function NearbyMap(props: Props): ReactNode {
     <>
       <ClusteredMap
         label={t('map')}
-        bounds={
-          focus
-            ? getBoundsAround(focus, FOCUS_RADIUS_METERS)
-            : getBoundsAround(centre, radiusMeters * CAMERA_RADIUS_FACTOR)
-        }
+        bounds={scaleBounds(bounds, focus ? FOCUS_MARGIN_FACTOR : CIRCLE_MARGIN_FACTOR)}
         cameraRevision={props.cameraRevision}
         padding={{ top: 0, right: 0, bottom: sheetHeight, left: 0 }}
         lines={[{ id: 'radius', polyline, color: colors.accent, width: 1.5, isDashed: true }]}
         pins={pins}
         selectedPinId={selectedId}
         markers={props.isCentreMarked ? [centreMarker, ...userMarkers] : userMarkers}
-        onViewportChange={({ bounds }) => {
-          const mapCentre = getBoundsCentre(bounds);
+        onViewportChange={(viewport) => {
+          const mapCentre = getBoundsCentre(viewport.bounds);
           setMovedCentre(isOffCentre(mapCentre) ? mapCentre : undefined);
         }}
         onPress={() => onSelect(undefined)}

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 
 import type { NearbyPlace } from '@/api/types';
-import { ScheduleText } from '@/features/content/schedule-line';
 import { AddToItineraryButton } from '@/features/itineraries/add-to-itinerary-button';
 import { SaveButton } from '@/features/saved-places/save-button';
 import type { PlaceSnapshot } from '@/features/saved-places/saved-places-store';
 import { commonStrings } from '@/i18n/common.i18n';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatOpeningHours } from '@/lib/opening-hours';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { IconText } from '@/ui/icon-text';
+import { CardHeader } from '@/ui/map/card-header';
 import { Box, Row, Text } from '@/ui/primitives';
 import { useOpenLink } from '@/ui/use-system-actions';
 
 import { usePlaceCategoryLabel, usePlaceName } from './place-labels';
-import { useDescribePlaceStatus } from './place-status';
+import { PlaceStatus, useWalkText } from './place-status';
 import { placesStrings } from './places.i18n';
 
 type Props = {
@@ -36,25 +36,18 @@ export function PlaceCard({ place, onDirections, onOpenItinerary, onClose }: Pro
   const tCommon = useStrings(commonStrings);
   const language = useLanguage();
   const openLink = useOpenLink();
-  const describeStatus = useDescribePlaceStatus();
+  const getWalkText = useWalkText();
   const getCategoryLabel = usePlaceCategoryLabel();
   const name = usePlaceName()(place);
   const { lat, lng, address, openingHours, wheelchair, phone, website } = place;
 
   return (
     <Box paddingHorizontal="l" paddingVertical="s" gap="m">
-      <Row alignItems="flex-start">
-        <Box flex={1} gap="xxs">
-          <Text variant="kicker">{getCategoryLabel(place.category)}</Text>
-          <Text variant="heading" role="heading">
-            {name}
-          </Text>
-          {'distanceMeters' in place && <ScheduleText line={describeStatus(place)} />}
-        </Box>
-        {onClose && (
-          <IconButton label={tCommon('close')} icon="close" color="textMuted" onPress={onClose} />
+      <CardHeader kicker={getCategoryLabel(place.category)} title={name} onClose={onClose}>
+        {'distanceMeters' in place && (
+          <PlaceStatus openNow={place.openNow} detail={getWalkText(place.distanceMeters)} />
         )}
-      </Row>
+      </CardHeader>
       <Row gap="s" alignItems="stretch">
         <Button label={tCommon('directions')} icon="directions" flex={1} onPress={onDirections} />
         <SaveButton target={toSnapshot(place)} name={name} variant="filled" />

@@ -6,6 +6,7 @@ import type { Language, Product } from '@/api/types';
 
 export type LanguageSetting = Language | 'system';
 export type ThemeSetting = 'system' | 'light' | 'dark';
+export type MapLayer = 'places' | 'events' | 'stations' | 'disruptions' | 'saved';
 
 export type Settings = {
   hasOnboarded: boolean;
@@ -15,6 +16,7 @@ export type Settings = {
   /** The journey planner's products; empty means all. */
   productFilters: Product[];
   stepFree: boolean;
+  hiddenMapLayers: MapLayer[];
   /** The district filter of the news list; undefined means all districts. */
   newsDistrict?: string;
   /** The phone's time of the last complete sync, in epoch milliseconds. */
@@ -28,6 +30,7 @@ const DEFAULT_SETTINGS: Settings = {
   locationAsked: false,
   productFilters: [],
   stepFree: false,
+  hiddenMapLayers: [],
 };
 
 export const useSettings = create<Settings>()(

@@ -77,8 +77,6 @@ export function NativeMapView(props: MapViewProps): ReactNode {
         initialRegion={toRegion(bounds)}
         // Keeps Google's logo above a sheet. The reported region excludes this padding.
         mapPadding={{ top, right: 0, bottom, left: 0 }}
-        // By default, iOS adds the safe area, which `padding` already includes.
-        paddingAdjustmentBehavior="automatic"
         minZoomLevel={MIN_MAP_ZOOM}
         maxZoomLevel={MAX_MAP_ZOOM}
         scrollEnabled={isInteractive}

@@ -11,7 +11,7 @@ export type MarkerAppearance =
   | { kind: 'station'; caption?: string; captionSide?: 'above' | 'below'; isEmphasised?: boolean }
   | { kind: 'user' };
 
-const Z_INDEXES = { station: 1, pin: 2, number: 3, user: 4, selectedPin: 5 };
+const Z_INDEXES = { station: 1, user: 2, pin: 3, number: 4, selectedPin: 5 };
 
 /** Depends on the appearance alone, since Android reads a marker's z-index only on creation. */
 export function getMarkerZIndex(appearance: MarkerAppearance): number {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Icon, type IconName } from '../icon';
-import { Box, Row, Text } from '../primitives';
+import { Box, Divider, Row, Text } from '../primitives';
 import { Skeleton, SkeletonBlock } from '../skeleton';
-import type { ThemeColor } from '../theme';
+import { useTheme, type ThemeColor } from '../theme';
 import { Touchable } from '../touchable';
 
 const SYMBOL_SIZE = 36;
@@ -16,11 +16,21 @@ type Props = {
   label: string;
   /** Caption lines. */
   children: ReactNode;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
   onPress: () => void;
 };
 
 /** A pin's counterpart in a list, with the same symbol and colour. */
-export function PinRow({ icon, color, title, label, children, onPress }: Props): ReactNode {
+export function PinRow({
+  icon,
+  color,
+  title,
+  label,
+  children,
+  trailing,
+  onPress,
+}: Props): ReactNode {
   return (
     <Touchable
       label={label}
@@ -46,9 +56,14 @@ export function PinRow({ icon, color, title, label, children, onPress }: Props):
         <Text variant="bodyStrong">{title}</Text>
         {children}
       </Box>
-      <Icon name="chevron-right" size={20} color="textMuted" />
+      {trailing ?? <Icon name="chevron-right" size={20} color="textMuted" />}
     </Touchable>
   );
+}
+
+export function PinRowSeparator(): ReactNode {
+  const { spacing } = useTheme();
+  return <Divider style={{ marginLeft: spacing.l + SYMBOL_SIZE + spacing.m }} />;
 }
 
 export function PinRowsSkeleton(): ReactNode {

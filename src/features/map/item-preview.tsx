@@ -1,0 +1,176 @@
+import type { ReactNode } from 'react';
+
+import type { StopLocation } from '@/api/types';
+import { ContentRow } from '@/features/content/content-row';
+import type { ContentSummary } from '@/features/content/content-summary';
+import { NextDepartures } from '@/features/departures/next-departures';
+import { DisruptionNotice } from '@/features/disruptions/disruption-notice';
+import type { Endpoint } from '@/features/journeys/endpoint';
+import { AddToItineraryButton } from '@/features/itineraries/add-to-itinerary-button';
+import { getLineKey } from '@/features/lines/line';
+import { LineBadges } from '@/features/lines/line-badge';
+import { TransportSourceNote } from '@/features/live-data/live-states';
+import { useLocation } from '@/features/location/use-location';
+import { PlaceCard } from '@/features/places/place-card';
+import { usePlaceCategoryLabel } from '@/features/places/place-labels';
+import { placesStrings } from '@/features/places/places.i18n';
+import { SavedEntryRow } from '@/features/saved-places/saved-entry-row';
+import { commonStrings } from '@/i18n/common.i18n';
+import { useStrings } from '@/i18n/i18n';
+import { uniqueBy } from '@/lib/collections';
+import { joinParts } from '@/lib/format';
+import { getDistanceMeters } from '@/lib/geo';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { CardHeader } from '@/ui/map/card-header';
+import { Box, Row, Text } from '@/ui/primitives';
+
+import type { MapItem, MapItemOf } from './map-items';
+import { mapStrings } from './map.i18n';
+
+const DEPARTURE_COUNT = 3;
+const MAX_BADGE_COUNT = 5;
+
+export type CardActions = {
+  onOpenContent: (content: ContentSummary) => void;
+  onOpenStation: (station: StopLocation) => void;
+  onOpenDisruptions: () => void;
+  onOpenItinerary: (id: string) => void;
+  onDirections: (destination: Endpoint) => void;
+  onClose: () => void;
+};
+
+type Props<Item> = { item: Item; actions: CardActions };
+
+function StationPreview({ item, actions }: Props<MapItemOf<'station'>>): ReactNode {
+  const t = useStrings(mapStrings);
+  const tCommon = useStrings(commonStrings);
+  const { station } = item;
+  return (
+    <Box paddingHorizontal="l" paddingVertical="s" gap="s">
+      <CardHeader title={station.name} onClose={actions.onClose} />
+      <Box>
+        <NextDepartures station={station} count={DEPARTURE_COUNT} />
+      </Box>
+      <Row gap="s" alignItems="stretch">
+        <Button
+          label={t('allDepartures')}
+          icon="clock-outline"
+          size="small"
+          flex={1}
+          onPress={() => actions.onOpenStation(station)}
+        />
+        <Button
+          label={tCommon('directions')}
+          icon="directions"
+          variant="secondary"
+          size="small"
+          flex={1}
+          onPress={() => actions.onDirections(station)}
+        />
+      </Row>
+    </Box>
+  );
+}
+
+function DisruptionPreview({ item, actions }: Props<MapItemOf<'disruption'>>): ReactNode {
+  const t = useStrings(mapStrings);
+  const lines = uniqueBy(
+    item.disruptions.flatMap((disruption) => disruption.lines),
+    getLineKey,
+  );
+  return (
+    <Box paddingTop="s">
+      <Box paddingHorizontal="l">
+        <CardHeader title={item.name} onClose={actions.onClose}>
+          <LineBadges lines={lines} maxCount={MAX_BADGE_COUNT} />
+        </CardHeader>
+      </Box>
+      {item.disruptions.map((disruption) => (
+        <DisruptionNotice key={disruption.id} disruption={disruption} />
+      ))}
+      <Button
+        label={t('allDisruptions')}
+        variant="secondary"
+        size="small"
+        marginHorizontal="l"
+        onPress={actions.onOpenDisruptions}
+      />
+      <TransportSourceNote sourceName={item.sourceName} paddingVertical="s" />
+    </Box>
+  );
+}
+
+function MatchPreview({ item, actions }: Props<MapItemOf<'match'>>): ReactNode {
+  const t = useStrings(mapStrings);
+  const tCommon = useStrings(commonStrings);
+  const tPlaces = useStrings(placesStrings);
+  const getCategoryLabel = usePlaceCategoryLabel();
+  const { name, lat, lng, kind, category, area } = item.match;
+  const kindLabel = category ? getCategoryLabel(category) : t(`kind_${kind}`);
+  return (
+    <Box paddingHorizontal="l" paddingVertical="s" gap="s">
+      <CardHeader kicker={joinParts([kindLabel, area])} title={name} onClose={actions.onClose} />
+      <Row gap="s" alignItems="stretch">
+        <Button
+          label={tCommon('directions')}
+          icon="directions"
+          flex={1}
+          onPress={() => actions.onDirections({ name, lat, lng })}
+        />
+        <AddToItineraryButton
+          stop={{ name, lat, lng }}
+          variant="filled"
+          onOpenItinerary={actions.onOpenItinerary}
+        />
+      </Row>
+      <Text variant="caption">{tPlaces('credit')}</Text>
+    </Box>
+  );
+}
+
+function SavedPreview({ item, actions }: Props<MapItemOf<'saved'>>): ReactNode {
+  const { entry, name, lat, lng } = item;
+  return entry.item ? (
+    <SavedEntryRow
+      entry={entry}
+      trailing={<Icon name="chevron-right" color="textMuted" />}
+      onPress={() => actions.onOpenContent(entry.item)}
+    />
+  ) : (
+    <PlaceCard
+      place={entry.place}
+      onDirections={() => actions.onDirections({ name, lat, lng })}
+      onOpenItinerary={actions.onOpenItinerary}
+      onClose={actions.onClose}
+    />
+  );
+}
+
+function ContentPreview({ item, actions }: Props<MapItemOf<'content'>>): ReactNode {
+  const { position } = useLocation();
+  return (
+    <ContentRow
+      item={item.content}
+      distanceMeters={position && getDistanceMeters(position, item)}
+      trailing={<Icon name="chevron-right" color="textMuted" />}
+      onPress={() => actions.onOpenContent(item.content)}
+    />
+  );
+}
+
+/** The content of the selected item's preview card. */
+export function ItemPreview({ item, actions }: Props<MapItem>): ReactNode {
+  switch (item.kind) {
+    case 'content':
+      return <ContentPreview item={item} actions={actions} />;
+    case 'saved':
+      return <SavedPreview item={item} actions={actions} />;
+    case 'station':
+      return <StationPreview item={item} actions={actions} />;
+    case 'disruption':
+      return <DisruptionPreview item={item} actions={actions} />;
+    case 'match':
+      return <MatchPreview item={item} actions={actions} />;
+  }
+}
