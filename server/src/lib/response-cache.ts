@@ -54,7 +54,12 @@ export type CompressedJson<Body> = { bytes: Uint8Array<ArrayBuffer>; body?: Body
 
 /** Compressing once per cache entry is several times faster than compressing each response. */
 export function compressJson<Body>(body: Body): CompressedJson<Body> {
-  return { bytes: gzipSync(JSON.stringify(body)) };
+  // The copy releases zlib's 16 KB output buffer, of which the result is a view.
+  return { bytes: new Uint8Array(gzipSync(JSON.stringify(body))) };
+}
+
+export function decompressJson<Body>({ bytes }: CompressedJson<Body>): Body {
+  return JSON.parse(gunzipSync(bytes).toString());
 }
 
 type JsonResponse<Body> = Response & TypedResponse<Body, 200, 'json'>;

@@ -2,6 +2,7 @@ import type { Language } from '../../lib/api-schemas.ts';
 import {
   compressJson,
   createResponseCache,
+  decompressJson,
   type CompressedJson,
 } from '../../lib/response-cache.ts';
 import { assertStopExists, describeSource, type TransportContext } from './transport-context.ts';
@@ -9,14 +10,11 @@ import type { Board } from './transport-schemas.ts';
 import { fetchDepartures } from './vbb/gateway.ts';
 import { ReservedQuotaError } from './vbb/quota.ts';
 
-export const MAX_CARD_DEPARTURE_COUNT = 20;
-
 /** Station cards stop here, which keeps the rest of the quota for opened boards. */
 const CARD_QUOTA_PERCENT = 70;
 
 type CachedBoard = {
   fullBoard: CompressedJson<Board>;
-  longestCard: Board;
   cardsByLimit: Map<number, CompressedJson<Board>>;
 };
 
@@ -25,8 +23,9 @@ type BoardService = {
   getCard: (stopId: string, language: Language, limit: number) => Promise<CompressedJson<Board>>;
 };
 
-function limitDepartures(board: Board, limit: number): Board {
-  return { ...board, departures: board.departures.slice(0, limit) };
+function createCard(fullBoard: CompressedJson<Board>, limit: number): CompressedJson<Board> {
+  const board = decompressJson(fullBoard);
+  return compressJson({ ...board, departures: board.departures.slice(0, limit) });
 }
 
 export function createBoardService(context: TransportContext): BoardService {
@@ -43,12 +42,7 @@ export function createBoardService(context: TransportContext): BoardService {
       const source = describeSource(context);
       await assertStopExists(context, 'stopId', stopId);
       const departures = await fetchDepartures(context.vbb, stopId, language, quotaPercent);
-      const board = { departures, ...source };
-      return {
-        fullBoard: compressJson(board),
-        longestCard: limitDepartures(board, MAX_CARD_DEPARTURE_COUNT),
-        cardsByLimit: new Map(),
-      };
+      return { fullBoard: compressJson({ departures, ...source }), cardsByLimit: new Map() };
     });
   }
 
@@ -63,12 +57,12 @@ export function createBoardService(context: TransportContext): BoardService {
     },
 
     async getCard(stopId, language, limit) {
-      const { longestCard, cardsByLimit } = await getCachedBoard(
+      const { fullBoard, cardsByLimit } = await getCachedBoard(
         stopId,
         language,
         CARD_QUOTA_PERCENT,
       );
-      const card = cardsByLimit.get(limit) ?? compressJson(limitDepartures(longestCard, limit));
+      const card = cardsByLimit.get(limit) ?? createCard(fullBoard, limit);
       cardsByLimit.set(limit, card);
       return card;
     },

@@ -11,7 +11,7 @@ import {
 import { ApiError } from '../../lib/errors.ts';
 import { sendCompressedJson } from '../../lib/response-cache.ts';
 import { createRouter } from '../../lib/router.ts';
-import { createBoardService, MAX_CARD_DEPARTURE_COUNT } from './board-service.ts';
+import { createBoardService } from './board-service.ts';
 import { createDisruptionService } from './disruption-service.ts';
 import { journeyQuerySchema, parseJourneySearch, stopIdParameter } from './journey-query.ts';
 import { createJourneyService } from './journey-service.ts';
@@ -35,7 +35,7 @@ const departuresRoute = createRoute({
   request: {
     params: z.object({ stopId: stopIdParameter }),
     query: languageQuery.extend({
-      limit: createNumberParameter('integer', 1, MAX_CARD_DEPARTURE_COUNT).optional(),
+      limit: createNumberParameter('integer', 1, 20).optional(),
     }),
   },
   responses: describeResponses('Departures in the next 60 minutes', boardSchema),

@@ -26,8 +26,11 @@ function hasVbbCode(error: unknown, pattern: RegExp): boolean {
   return error instanceof VbbRejection && pattern.test(error.vbbCode);
 }
 
-function getDepartureInstant({ when, plannedWhen }: Departure): number {
-  return Date.parse(when ?? plannedWhen);
+/** By live time, else planned time. The instants are all in UTC, so they sort as strings. */
+function compareDepartures(first: Departure, second: Departure): number {
+  const firstTime = first.when ?? first.plannedWhen;
+  const secondTime = second.when ?? second.plannedWhen;
+  return Number(firstTime > secondTime) - Number(firstTime < secondTime);
 }
 
 export async function fetchDepartures(
@@ -53,7 +56,7 @@ export async function fetchDepartures(
   // A ring trip calls at one stop twice, and a tram at two stops of one board.
   return removeDuplicates(departures, (row) =>
     [row.tripId, row.lineName, row.direction, row.stopId, row.plannedWhen].join(),
-  ).sort((a, b) => getDepartureInstant(a) - getDepartureInstant(b));
+  ).sort(compareDepartures);
 }
 
 export async function fetchJourneys(

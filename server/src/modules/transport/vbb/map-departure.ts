@@ -53,12 +53,11 @@ export function mapDeparture(departure: VbbDeparture, board: BoardContext): Depa
   if (departure.partCancelled && !departure.cancelled) {
     remarks.push(PART_CANCELLED_REMARK[board.language]);
   }
-  return {
-    ...vehicle,
-    ...mapBoardEvent(departure, board.now),
+  // Object spread here takes a tenth of an uncached board's time on Node 20.
+  return Object.assign(vehicle, mapBoardEvent(departure, board.now), {
     stopId,
     stopName: stopId === board.stopId ? undefined : departure.stop && cleanStopName(departure.stop),
     occupancy: mapOccupancy(departure),
     remarks,
-  };
+  });
 }

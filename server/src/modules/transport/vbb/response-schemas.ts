@@ -13,6 +13,7 @@ function createDetailListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<It
   return z
     .array(createDetailSchema(itemSchema))
     .transform((items) => items.filter((item) => item !== undefined))
+    .default([])
     .catch([]);
 }
 
