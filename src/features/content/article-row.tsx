@@ -62,7 +62,7 @@ export function ArticleRow(props: Props): ReactNode {
             {article.title}
           </Text>
           {article.teaser ? (
-            <Text variant="teaser" numberOfLines={isLead ? 4 : 2}>
+            <Text variant="teaser" numberOfLines={isLead ? 4 : 3}>
               {article.teaser}
             </Text>
           ) : null}

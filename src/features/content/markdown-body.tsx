@@ -1,14 +1,44 @@
 import type { ReactNode } from 'react';
-import type { TextStyle } from 'react-native';
-import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import { Text, type TextStyle } from 'react-native';
+import Markdown, {
+  MarkdownIt,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
 
 import { FONTS, useTheme, type Theme } from '@/ui/theme';
 import { useOpenLink } from '@/ui/use-system-actions';
 
 const parser = MarkdownIt({ html: false, typographer: false });
 
-// An inline image would be loaded from a third party. An item's images come from our server.
-const RULES: RenderRules = { image: () => null };
+const renderHeading: RenderFunction = (node, children, _parents, styles) => (
+  <Text key={node.key} role="heading" style={styles[node.type]}>
+    {children}
+  </Text>
+);
+
+/** The library's own links and headings have no role for screen readers. */
+function createRules(openLink: (url: string) => void): RenderRules {
+  const renderLink: RenderFunction = (node, children, _parents, styles) => (
+    <Text
+      key={node.key}
+      role="link"
+      style={styles.link}
+      onPress={() => openLink(node.attributes.href)}
+    >
+      {children}
+    </Text>
+  );
+  return {
+    heading1: renderHeading,
+    heading2: renderHeading,
+    heading3: renderHeading,
+    link: renderLink,
+    blocklink: renderLink,
+    // An inline image would be loaded from a third party. An item's images come from our server.
+    image: () => null,
+  };
+}
 
 function createStyles({ colors, spacing, textVariants }: Theme): Record<string, TextStyle> {
   const heading = {
@@ -46,15 +76,7 @@ export function MarkdownBody({ markdown }: { markdown: string }): ReactNode {
   const theme = useTheme();
   const openLink = useOpenLink();
   return (
-    <Markdown
-      markdownit={parser}
-      rules={RULES}
-      style={createStyles(theme)}
-      onLinkPress={(url) => {
-        openLink(url);
-        return false;
-      }}
-    >
+    <Markdown markdownit={parser} rules={createRules(openLink)} style={createStyles(theme)}>
       {markdown}
     </Markdown>
   );

@@ -3,25 +3,31 @@ import type { ReactNode } from 'react';
 import { ContentMap } from '@/features/content/content-map';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { useStrings } from '@/i18n/i18n';
+import { toPoints } from '@/lib/geo';
 import { Box, Row, Text } from '@/ui/primitives';
 import { FLOATING_SHADOW, useTheme } from '@/ui/theme';
 
+import type { Era } from './eras';
 import { historyStrings } from './history.i18n';
 import { WALL_POLYLINE } from './wall-line';
 
+const WALL_ERAS: Era[] = ['division', 'reunification'];
 const WALL_COLOR = 'danger';
 const WALL_WIDTH = 4;
 
 type Props = {
   stories: ContentSummary[];
   initialStoryId?: string;
-  isWallShown: boolean;
+  /** The era that `stories` were filtered by. */
+  era: Era | undefined;
   onOpenStory: (id: string) => void;
 };
 
-export function StoryMap({ stories, initialStoryId, isWallShown, onOpenStory }: Props): ReactNode {
+/** Opens on one story, on the stories of an era, or else on the inner city. */
+export function StoryMap({ stories, initialStoryId, era, onOpenStory }: Props): ReactNode {
   const t = useStrings(historyStrings);
   const { colors } = useTheme();
+  const isWallShown = !era || WALL_ERAS.includes(era);
   const wallLine = {
     id: 'wall',
     polyline: WALL_POLYLINE,
@@ -32,7 +38,8 @@ export function StoryMap({ stories, initialStoryId, isWallShown, onOpenStory }: 
     <Box flex={1} marginTop="xs">
       <ContentMap
         items={stories}
-        initialSelectedId={initialStoryId}
+        initialSelectedId={era ? undefined : initialStoryId}
+        overviewPoints={era ? undefined : toPoints(WALL_POLYLINE)}
         lines={isWallShown ? [wallLine] : []}
         onOpen={(story) => onOpenStory(story.id)}
       />

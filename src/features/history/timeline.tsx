@@ -35,14 +35,21 @@ export function Timeline({ stories, onOpenStory, onOpenMap }: Props): ReactNode 
   const entries = createTimeline(stories);
   const eras = entries.filter((entry) => entry.kind === 'era').map((entry) => entry.era);
 
-  function scrollToEra(era: Era): void {
+  async function scrollToEra(era: Era): Promise<void> {
+    const index = entries.findIndex((entry) => entry.era === era);
     setCurrentEra(era);
-    void listRef.current?.scrollToIndex({ index: entries.findIndex((entry) => entry.era === era) });
+    // The first jump uses estimated row heights; the second uses the rows that it has measured.
+    await listRef.current?.scrollToIndex({ index });
+    await listRef.current?.scrollToIndex({ index });
   }
 
   return (
     <>
-      <EraChips eras={eras} selectedEra={currentEra ?? eras[0]} onSelect={scrollToEra} />
+      <EraChips
+        eras={eras}
+        selectedEra={currentEra ?? eras[0]}
+        onSelect={(era) => void scrollToEra(era)}
+      />
       <OfflineBar />
       <FlashList
         ref={listRef}

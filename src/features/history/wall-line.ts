@@ -2,8 +2,6 @@ import type { Polyline } from '@/api/types';
 
 /** The Wall through the inner city, from north to south-east, simplified to its main turns. */
 export const WALL_POLYLINE: Polyline = [
-  [52.5775, 13.3665], // Wilhelmsruh, along the Nordbahn
-  [52.5715, 13.381], // Schönholz
   [52.5652, 13.3925], // Wollankstraße
   [52.559, 13.3972],
   [52.5547, 13.3985], // Bornholmer Straße
@@ -45,7 +43,4 @@ export const WALL_POLYLINE: Polyline = [
   [52.4885, 13.4465], // Bouchéstraße
   [52.483, 13.4565], // Heidelberger Straße
   [52.4855, 13.459], // Treptower Straße
-  [52.478, 13.4712], // Kiefholzstraße
-  [52.4685, 13.4775], // Heidekampgraben
-  [52.4625, 13.4775], // Sonnenallee
 ];

@@ -65,17 +65,19 @@ export function ResultList({ query, results, onOpenItem, onOpenItinerary }: Prop
 
   return (
     <>
-      <ChipRow>
-        {[undefined, ...groups].map((group) => (
-          <Chip
-            key={group?.name ?? 'all'}
-            kind="radio"
-            label={group ? `${t(group.name)} · ${group.results.length}` : tCommon('all')}
-            isSelected={group === selectedGroup}
-            onPress={() => setSelectedName(group?.name)}
-          />
-        ))}
-      </ChipRow>
+      {groups.length > 1 && (
+        <ChipRow>
+          {[undefined, ...groups].map((group) => (
+            <Chip
+              key={group?.name ?? 'all'}
+              kind="radio"
+              label={group ? `${t(group.name)} · ${group.results.length}` : tCommon('all')}
+              isSelected={group === selectedGroup}
+              onPress={() => setSelectedName(group?.name)}
+            />
+          ))}
+        </ChipRow>
+      )}
       {results.isCorrected && (
         <Row paddingHorizontal="l" paddingVertical="xs">
           <IconText icon="spellcheck" text={t('corrected')} />

@@ -6,11 +6,10 @@ import { useTaxonomyLabel } from '@/features/content/content-labels';
 import { ContentRow } from '@/features/content/content-row';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { EssentialRow } from '@/features/essentials/essential-row';
+import { itineraryStrings } from '@/features/itineraries/itineraries.i18n';
 import { NewsRow } from '@/features/news/news-row';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDuration, joinParts } from '@/lib/format';
-
-import { searchStrings } from './search.i18n';
 
 type ItemResultProps = { item: ContentSummary; onPress: () => void };
 
@@ -23,7 +22,7 @@ export function ItemResult({ item, onPress }: ItemResultProps): ReactNode {
 type ItineraryResultProps = { itinerary: CuratedItinerary; onPress: () => void };
 
 export function ItineraryResult({ itinerary, onPress }: ItineraryResultProps): ReactNode {
-  const t = useStrings(searchStrings);
+  const t = useStrings(itineraryStrings);
   const language = useLanguage();
   const getLabel = useTaxonomyLabel();
   return (

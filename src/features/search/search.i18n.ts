@@ -5,8 +5,8 @@ export const searchStrings = defineStrings('search', {
   placeholder: { en: 'Places, events, stories, news', de: 'Orte, Events, Geschichten' },
   suggestionsTitle: { en: 'Try', de: 'Zum Beispiel' },
   suggestions: {
-    en: 'Wall, Flea market, Museum, Lake, Currywurst, Jazz, Tickets',
-    de: 'Mauer, Flohmarkt, Museum, See, Currywurst, Jazz, Tickets',
+    en: 'Wall, Flea market, Museum, Lake, Currywurst, Jazz',
+    de: 'Mauer, Flohmarkt, Museum, See, Currywurst, Jazz',
   },
   browse: { en: 'Browse', de: 'Stöbern' },
   Weekend: { en: 'This weekend', de: 'Dieses Wochenende' },
@@ -22,8 +22,6 @@ export const searchStrings = defineStrings('search', {
   news: { en: 'News', de: 'News' },
   itineraries: { en: 'Itineraries', de: 'Touren' },
   showAll: { en: 'Show all {{count}}', de: 'Alle {{count}} zeigen' },
-  stopCount_one: { en: '{{count}} stop', de: '{{count}} Stopp' },
-  stopCount_other: { en: '{{count}} stops', de: '{{count}} Stopps' },
   corrected: {
     en: 'No exact match. Showing similar words.',
     de: 'Kein genauer Treffer. Du siehst ähnliche Wörter.',

@@ -14,13 +14,15 @@ export function useContentSearch(query: string): SearchResults | undefined {
   const language = useLanguage();
   const getLabel = useTaxonomyLabel();
   const now = useNow();
-  const { data: index } = useLocalQuery([CONTENT_KEY, language, 'search-index'], async (database) =>
-    createSearchIndex({
-      items: await getSearchableItems(database, language),
-      itineraries: await getCuratedItineraries(database, language),
-      language,
-      getLabel,
-    }),
+  const { data: index } = useLocalQuery(
+    [CONTENT_KEY, language, 'search-index'],
+    async (database) => {
+      const [items, itineraries] = await Promise.all([
+        getSearchableItems(database, language),
+        getCuratedItineraries(database, language),
+      ]);
+      return createSearchIndex({ items, itineraries, language, getLabel });
+    },
   );
   return index && searchContent(index, query, now);
 }

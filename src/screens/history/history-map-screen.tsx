@@ -14,8 +14,6 @@ import { Chip } from '@/ui/chip';
 import { ScreenHeader } from '@/ui/screen';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 
-const WALL_ERAS: Era[] = ['division', 'reunification'];
-
 function MapSkeleton(): ReactNode {
   return (
     <Skeleton padding="l">
@@ -63,8 +61,8 @@ export function HistoryMapScreen({ navigation, route }: ScreenProps<'HistoryMap'
       <OfflineBar />
       <StoryMap
         stories={stories}
-        initialStoryId={era ? undefined : route.params?.storyId}
-        isWallShown={!era || WALL_ERAS.includes(era)}
+        initialStoryId={route.params?.storyId}
+        era={era}
         onOpenStory={openStory}
       />
       <NearbyStoriesBar stories={stories} onOpenStory={openStory} />

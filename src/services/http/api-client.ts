@@ -8,8 +8,8 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 type ApiResult<Data> = {
   data?: Data;
-  /** A proxy's or captive portal's error body is plain text. */
-  error?: components['schemas']['ErrorResponse'] | string;
+  /** A proxy's or captive portal's error body is plain text, or JSON of its own. */
+  error?: Partial<components['schemas']['ErrorResponse']> | string | null;
   response: Response;
 };
 
@@ -20,7 +20,7 @@ export type SendRequest = <Data>(
 
 function getResponseData<Data>({ data, error, response }: ApiResult<Data>): Data {
   if (data !== undefined) return data;
-  const serverError = typeof error === 'object' ? error.error : undefined;
+  const serverError = typeof error === 'object' ? error?.error : undefined;
   throw new ServiceError(
     serverError?.code ?? 'INVALID_RESPONSE',
     serverError?.message ?? `Unexpected response with status ${response.status}`,

@@ -19,6 +19,12 @@ export function createHttpFeed(sendRequest: SendRequest, apiUrl: string): FeedSe
         client.GET('/feed', { params: { query }, signal }),
       );
       if (!isFeedPage(page)) throw new ServiceError('INVALID_RESPONSE', 'Expected a feed page');
+      if (page.hasMore && page.cursor === query.since) {
+        throw new ServiceError(
+          'INVALID_RESPONSE',
+          `The cursor did not advance from ${query.since}`,
+        );
+      }
       return page;
     },
 
