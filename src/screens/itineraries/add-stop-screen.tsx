@@ -15,6 +15,7 @@ import type { NewStop } from '@/features/itineraries/use-create-stop';
 import { useAddStop, useItinerary } from '@/features/itineraries/use-itineraries';
 import { useEndpointSearch } from '@/features/journeys/use-endpoint-search';
 import { savedPlacesStrings } from '@/features/saved-places/saved-places.i18n';
+import { isSearchable } from '@/features/stations/station-queries';
 import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import { CITY_CENTRE } from '@/lib/city';
@@ -30,8 +31,6 @@ import { StateView } from '@/ui/state-view';
 import { useFeedback } from '@/ui/use-system-actions';
 
 import { itineraryScreenStrings } from './itinerary-screens.i18n';
-
-const MIN_QUERY_LENGTH = 2;
 
 type ListProps = { stops: UserStop[]; onAdd: (stop: NewStop) => void };
 type SectionProps = ListProps & { title: string; candidates: StopCandidate[] };
@@ -154,7 +153,7 @@ export function AddStopScreen({ navigation, route }: ScreenProps<'AddStop'>): Re
       <Box paddingHorizontal="l" paddingVertical="xs">
         <SearchField placeholder={t('searchPlaceholder')} value={query} onChangeText={setQuery} />
       </Box>
-      {query.trim().length < MIN_QUERY_LENGTH ? (
+      {!isSearchable(query) ? (
         <ScreenScrollView key="suggestions">
           <Suggestions stops={stops} onAdd={addStop} />
         </ScreenScrollView>
