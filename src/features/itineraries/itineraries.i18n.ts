@@ -33,6 +33,10 @@ export const itineraryStrings = defineStrings('itineraries', {
   walk: { en: 'Walk {{duration}}', de: '{{duration}} zu Fuß' },
   estimate: { en: 'About {{duration}} · estimate', de: 'ca. {{duration}} · geschätzt' },
   showJourney: { en: 'show the way to {{name}}', de: 'Weg anzeigen: {{name}}' },
+  timetableCredit: {
+    en: 'Travel times: {{sourceName}}, without waiting or delays. Tap a leg for live times.',
+    de: 'Fahrzeiten: {{sourceName}}, ohne Wartezeit und Verspätungen. Tippe auf einen Weg für Live-Zeiten.',
+  },
   closedThen: { en: 'Closed then', de: 'Dann geschlossen' },
   opensLater: { en: 'Closed then · opens {{time}}', de: 'Dann geschlossen · öffnet {{time}}' },
   closesEarly: { en: 'Closes at {{time}}', de: 'Schließt um {{time}}' },
@@ -53,7 +57,6 @@ export const itineraryStrings = defineStrings('itineraries', {
   shortenStay: { en: 'Shorter stay', de: 'Kürzer bleiben' },
   extendStay: { en: 'Longer stay', de: 'Länger bleiben' },
   showPlace: { en: 'About this place', de: 'Mehr zu diesem Ort' },
-  directionsToStop: { en: 'Directions from my location', de: 'Route von meinem Standort' },
   removeStop: { en: 'Remove stop', de: 'Stopp entfernen' },
 
   options: { en: 'Itinerary options', de: 'Optionen für die Tour' },

@@ -12,7 +12,7 @@ import {
 
 type ItineraryRow = { itinerary_json: string };
 
-export type NewItinerary = Pick<UserItinerary, 'sourceId' | 'name' | 'startTime' | 'stops'>;
+type NewItinerary = Pick<UserItinerary, 'sourceId' | 'name' | 'startTime' | 'stops'>;
 
 function writeItinerary(executor: SqlExecutor, itinerary: UserItinerary): Promise<void> {
   return executor.run('INSERT OR REPLACE INTO user_itineraries VALUES (?, ?, ?)', [

@@ -27,3 +27,10 @@ export function useFormatShareText(): (itinerary: UserItinerary, timeline: Timel
     return [name, joinParts([dateText, summarizeTimeline(timeline)]), '', ...stopLines].join('\n');
   };
 }
+
+/** Names the timetable behind the transit legs; undefined if there is none. */
+export function useTimetableCredit({ visits }: Timeline): string | undefined {
+  const t = useStrings(itineraryStrings);
+  const transitLeg = visits.map((visit) => visit.next?.leg).find((leg) => leg?.kind === 'transit');
+  return transitLeg && t('timetableCredit', { sourceName: transitLeg.sourceName });
+}

@@ -26,7 +26,7 @@ it.each([
 });
 
 it('selects the journey with the shortest planned duration', () => {
-  const leg = selectFastestLeg([createJourney('U1', 25), createJourney('U8', 12)]);
+  const leg = selectFastestLeg({ journeys: [createJourney('U1', 25), createJourney('U8', 12)] });
 
   expect(leg).toMatchObject({ kind: 'transit', minutes: 12, lines: [{ name: 'U8' }] });
 });
@@ -34,15 +34,19 @@ it('selects the journey with the shortest planned duration', () => {
 it('skips a cancelled journey', () => {
   const journeys = [createJourney('U8', 12, { cancelled: true }), createJourney('U1', 25)];
 
-  expect(selectFastestLeg(journeys)).toMatchObject({ minutes: 25 });
+  expect(selectFastestLeg({ journeys })).toMatchObject({ minutes: 25 });
 });
 
 it('treats a journey without a vehicle as a walk', () => {
   const journey = createJourney(undefined, 18, { walking: true, distanceMeters: 1400 });
 
-  expect(selectFastestLeg([journey])).toEqual({ kind: 'walk', minutes: 18, distanceMeters: 1400 });
+  expect(selectFastestLeg({ journeys: [journey] })).toEqual({
+    kind: 'walk',
+    minutes: 18,
+    distanceMeters: 1400,
+  });
 });
 
 it('has no leg without journeys', () => {
-  expect(selectFastestLeg([])).toBeNull();
+  expect(selectFastestLeg({ journeys: [] })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { commonStrings } from '@/i18n/common.i18n';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDuration } from '@/lib/format';
 import { IconButton } from '@/ui/button';
@@ -26,6 +27,7 @@ type Props = {
 export function StopSheet(props: Props): ReactNode {
   const { stop, onChangeStay, onOpenPlace, onDirections, onRemove, onClose } = props;
   const t = useStrings(itineraryStrings);
+  const tCommon = useStrings(commonStrings);
   const language = useLanguage();
   const shorterStay = STAY_STEPS.filter((minutes) => minutes < stop.stayMinutes).at(-1);
   const longerStay = STAY_STEPS.find((minutes) => minutes > stop.stayMinutes);
@@ -63,7 +65,7 @@ export function StopSheet(props: Props): ReactNode {
       {onOpenPlace && (
         <ListRow title={t('showPlace')} icon="information-outline" onPress={onOpenPlace} />
       )}
-      <ListRow title={t('directionsToStop')} icon="directions" onPress={onDirections} />
+      <ListRow title={tCommon('directions')} icon="directions" onPress={onDirections} />
       <ListRow
         title={t('removeStop')}
         icon="trash-can-outline"

@@ -43,8 +43,8 @@ export function useTimeline(itinerary: UserItinerary): Timeline {
   async function fetchLeg(pair: StopPair, signal: AbortSignal): Promise<ItineraryLeg | null> {
     const { from, to, departure } = pair;
     const departAt = departure > now ? new Date(departure).toISOString() : undefined;
-    const { journeys } = await transport.searchJourneys({ from, to, departAt }, { lang, signal });
-    return selectFastestLeg(journeys);
+    const page = await transport.searchJourneys({ from, to, departAt }, { lang, signal });
+    return selectFastestLeg(page);
   }
 
   // The key has no time: a moved stop shifts all later times, but changes at most three pairs.

@@ -4,9 +4,11 @@ import { Image } from 'expo-image';
 
 import type { LocalDatabase } from '@/database/local-database';
 import { useDatabase } from '@/database/local-queries';
-import { hideToast } from '@/ui/toast';
+import { useStrings } from '@/i18n/i18n';
+import { hideToast, showToast } from '@/ui/toast';
 
 import { resetSettings } from './settings-store';
+import { settingsStrings } from './settings.i18n';
 
 function deleteAllRows(database: LocalDatabase): Promise<void> {
   return database.transaction(async (executor) => {
@@ -33,10 +35,12 @@ async function clearAllData(database: LocalDatabase, queryClient: QueryClient): 
 
 /** Deletes everything that the app has stored, which returns it to onboarding. */
 export function useClearAllData(): () => void {
+  const t = useStrings(settingsStrings);
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => clearAllData(database, queryClient),
     networkMode: 'always',
+    onError: () => showToast(t('clearFailed')),
   }).mutate;
 }

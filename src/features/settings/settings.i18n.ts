@@ -6,4 +6,8 @@ export const settingsStrings = defineStrings('settings', {
   system: { en: 'System', de: 'System' },
   light: { en: 'Light', de: 'Hell' },
   dark: { en: 'Dark', de: 'Dunkel' },
+  clearFailed: {
+    en: 'Your data could not be deleted. Please try again.',
+    de: 'Deine Daten konnten nicht gelöscht werden. Versuch es noch einmal.',
+  },
 });

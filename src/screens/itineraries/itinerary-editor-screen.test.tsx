@@ -174,6 +174,12 @@ describe('legs', () => {
     expect(await screen.findByRole('button', { name: /^U8, S5, \d+ min/ })).toBeVisible();
   });
 
+  it('names the source of the timetable', async () => {
+    await renderEditor(createStops(2, TRANSIT_GAP_METERS));
+
+    expect(await screen.findByText(/Travel times: Sample timetable/)).toBeVisible();
+  });
+
   it.each([
     ['offline', { isOnline: false }],
     ['after a failed query', { transport: { searchJourneys: () => Promise.reject(new Error()) } }],

@@ -7,7 +7,11 @@ import { itineraryStrings } from '@/features/itineraries/itineraries.i18n';
 import type { UserItinerary, UserStop } from '@/features/itineraries/itinerary';
 import { ItineraryMap } from '@/features/itineraries/itinerary-map';
 import { ItineraryMenu } from '@/features/itineraries/itinerary-menu';
-import { useFormatShareText, useSummarizeTimeline } from '@/features/itineraries/itinerary-text';
+import {
+  useFormatShareText,
+  useSummarizeTimeline,
+  useTimetableCredit,
+} from '@/features/itineraries/itinerary-text';
 import { StartControls } from '@/features/itineraries/start-controls';
 import { StopSheet } from '@/features/itineraries/stop-sheet';
 import { useFindStopItem } from '@/features/itineraries/use-find-stop-item';
@@ -59,6 +63,7 @@ function ItineraryEditor({ navigation, itinerary }: EditorProps): ReactNode {
     name: findStopItem(stop)?.title ?? stop.name,
   }));
   const timeline = useTimeline({ ...itinerary, stops });
+  const timetableCredit = useTimetableCredit(timeline);
   const selectedStop = stops.find((stop) => stop.id === selectedStopId);
   const selectedItem = selectedStop && findStopItem(selectedStop);
   const closeStopSheet = (): void => setSelectedStopId(undefined);
@@ -127,7 +132,7 @@ function ItineraryEditor({ navigation, itinerary }: EditorProps): ReactNode {
                   marginTop="l"
                   onPress={openAddStop}
                 />
-                <SourceNote />
+                <SourceNote credit={timetableCredit} />
               </>
             }
             onPressStop={(stop) => setSelectedStopId(stop.id)}

@@ -131,7 +131,7 @@ describe('Clear all my data', () => {
 
     await pressButton('Clear all my data');
 
-    expect(await screen.findByText(/could not be/)).toBeVisible();
+    expect(await screen.findByText(/could not be deleted/)).toBeVisible();
     expect(await getNonEmptyTables(database)).toEqual(expectedTables);
   });
 });
