@@ -7,14 +7,17 @@ test('acceptance check 9: an event that has ended is not listed', async ({ app, 
   const endedEvent = items.find((item) => item.title === ENDED_TITLE);
   expect(Date.parse(endedEvent.endsAt)).toBeLessThan(Date.now());
 
-  // The type filter leaves a list so short that all of its rows are mounted.
   await app.open('Explore');
   await page.getByRole('button', { name: 'Events', exact: true }).click();
   await expect(app.getButton('Sample: ').first()).toBeVisible();
+  // The type filter leaves a list so short that all of its rows are mounted.
   await page.getByRole('button', { name: 'Type', exact: true }).click();
   await page.getByRole('radio', { name: new RegExp(`^${endedEvent.category}$`, 'i') }).click();
 
   await expect(app.getButton(/^Sample: .*, Walk,/).first()).toBeVisible();
   await expect(app.getText('Spreeline is an independent service')).toBeInViewport();
   await expect(app.getButton(ENDED_TITLE)).toHaveCount(0);
+
+  await app.open('PlaceDetail', { id: endedEvent.id });
+  await expect(app.getText(/^Ended$/).first()).toBeVisible();
 });

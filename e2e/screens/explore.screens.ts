@@ -42,6 +42,8 @@ test.describe('with a location', () => {
     await app.capture('weekend');
     await scrollDown(page, 620);
     await app.capture('weekend-days');
+    await scrollDown(page, 20_000);
+    await app.capture('weekend-venues');
 
     await page.getByRole('radio', { name: app.translate('Map', 'Karte') }).click();
     await app.capture('weekend-map');
@@ -89,7 +91,9 @@ test.describe('with a location', () => {
     await app.open('PlaceDetail', { id: 'dinosaurs-on-a-rainy-day' });
     await scrollToCentre(app.getText('Opening hours', 'Öffnungszeiten'));
     await app.capture('place-hours');
+  });
 
+  test('event detail', async ({ app }) => {
     await app.open('PlaceDetail', { id: 'sample-secret-reading' });
     await expect(app.getButton('Website')).toBeVisible();
     await app.capture('event-without-position');

@@ -3,7 +3,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { joinParts } from '@/lib/format';
 
 import { Icon, type IconName } from './icon';
-import { Box, Card, Divider, Text } from './primitives';
+import { Box, Card, Divider, Text, type BoxProps } from './primitives';
 import type { ThemeColor } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -48,9 +48,9 @@ export function ListRow(props: ListRowProps): ReactNode {
 }
 
 /** A card with a divider between its rows. */
-export function ListGroup({ children }: { children: ReactNode }): ReactNode {
+export function ListGroup({ children, ...props }: BoxProps): ReactNode {
   return (
-    <Card>
+    <Card {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider marginLeft="l" />}

@@ -8,7 +8,7 @@ import { getBoundsOf, getDistanceMeters, hasPosition, type Point } from '@/lib/g
 import type { MapLine, MapMarker } from '@/services/map-view';
 import { Icon } from '@/ui/icon';
 import { ClusteredMap } from '@/ui/map/clustered-map';
-import { MapFooter } from '@/ui/map/map-footer';
+import { MAP_BOTTOM_MARGIN, MapFooter } from '@/ui/map/map-footer';
 import { PreviewCard } from '@/ui/map/preview-card';
 import { Box } from '@/ui/primitives';
 import { useBottomInset } from '@/ui/use-bottom-inset';
@@ -19,7 +19,6 @@ import type { ContentSummary } from './content-summary';
 import { contentStrings } from './content.i18n';
 
 const MIN_RADIUS_METERS = 900;
-const MAP_MARGIN = 16;
 
 type Props = {
   /** Items without a position are left out. */
@@ -36,7 +35,7 @@ type Props = {
 export function ContentMap(props: Props): ReactNode {
   const { items, initialSelectedId, overviewPoints, lines, onOpen } = props;
   const t = useStrings(contentStrings);
-  const bottomPadding = useBottomInset() + MAP_MARGIN;
+  const bottomPadding = useBottomInset() + MAP_BOTTOM_MARGIN;
   const userMarkers = useUserMarkers();
   const { position } = useLocation();
   const [selectedId, setSelectedId] = useState(initialSelectedId);

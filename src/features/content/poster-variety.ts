@@ -18,8 +18,9 @@ export function separateEqualPosters<Item extends Illustrated>(items: Item[]): I
   return result;
 }
 
-/** Moves the first `offset` items, modulo their number, to the end. */
-export function rotateItems<Item>(items: Item[], offset: number): Item[] {
+/** Sorts by id, which is equal in both languages, and starts at `offset` modulo the length. */
+export function rotateItems<Item extends { id: string }>(items: Item[], offset: number): Item[] {
+  const sortedItems = [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
   const index = offset % items.length;
-  return [...items.slice(index), ...items.slice(0, index)];
+  return [...sortedItems.slice(index), ...sortedItems.slice(0, index)];
 }

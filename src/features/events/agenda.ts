@@ -6,7 +6,7 @@ import { groupBy } from '@/lib/collections';
 import { formatDay } from '@/lib/format';
 
 import { getDayRange, getEveningStart, type TimeRange } from './date-filter';
-import { describeOccurrence, type TextContext } from './occurrence-text';
+import { describeOccurrence, summarizeHours, type TextContext } from './occurrence-text';
 import { getOccurrences, getSpan, type Occurrence } from './occurrences';
 
 /** A longer event is listed once, not under each of its days. */
@@ -68,14 +68,6 @@ function groupEntriesByDay(entries: AgendaEntry[], context: TextContext): Listin
   }));
 }
 
-function createSection(
-  key: 'ongoing' | 'regular',
-  items: ContentSummary[],
-  { t }: TextContext,
-): ListingSection {
-  return { key, title: t(key), rows: items.map((item) => ({ item })) };
-}
-
 /** The items that take place in `range`: by day and time, then the ongoing ones. */
 export function buildAgenda(
   items: ContentSummary[],
@@ -87,10 +79,15 @@ export function buildAgenda(
     .flatMap((item) =>
       getOccurrences(item, range).map((occurrence) => createEntry(item, occurrence, context)),
     );
-  const ongoingItems = items.filter(
-    (item) => isOngoing(item) && getOccurrences(item, range).length > 0,
-  );
-  return [...groupEntriesByDay(entries, context), createSection('ongoing', ongoingItems, context)];
+  const ongoingRows = items
+    .filter((item) => isOngoing(item) && getOccurrences(item, range).length > 0)
+    .map((item) =>
+      item.startsAt ? { item } : { item, scheduleLine: summarizeHours(item, range, context) },
+    );
+  return [
+    ...groupEntriesByDay(entries, context),
+    { key: 'ongoing', title: context.t('ongoing'), rows: ongoingRows },
+  ];
 }
 
 function createNextEntry(item: ContentSummary, context: TextContext): AgendaEntry[] {
@@ -106,10 +103,11 @@ export function buildUpcomingAgenda(
   items: ContentSummary[],
   context: TextContext,
 ): ListingSection[] {
-  const { now } = context;
+  const { now, t } = context;
   const currentItems = items.filter((item) => !hasEnded(item, now));
   const isRunning = (item: ContentSummary): boolean =>
     isOngoing(item) && getSpan(item).start <= now;
+  const runningItems = currentItems.filter(isRunning);
   const otherItems = currentItems.filter((item) => !isRunning(item));
   const regularItems = otherItems.filter((item) => !item.startsAt);
   const entries = otherItems
@@ -121,8 +119,8 @@ export function buildUpcomingAgenda(
   const laterEntries = entries.filter((entry) => entry.day > lastNearDay);
   return [
     ...groupEntriesByDay(nearEntries, context),
-    createSection('ongoing', currentItems.filter(isRunning), context),
-    createSection('regular', regularItems, context),
+    { key: 'ongoing', title: t('ongoing'), rows: runningItems.map((item) => ({ item })) },
+    { key: 'regular', title: t('regular'), rows: regularItems.map((item) => ({ item })) },
     ...groupEntriesByDay(laterEntries, context),
   ];
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import {
@@ -14,12 +15,14 @@ import { Button } from '@/ui/button';
 import { DateTimeRow } from '@/ui/date-time-row';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Sheet } from '@/ui/sheet';
+import { MIN_TOUCH_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { getDayRange } from './date-filter';
 import { eventsStrings } from './events.i18n';
 
 const DAY_COUNT = 14;
+const COLUMN_COUNT = 7;
 const SATURDAY = 6;
 
 type DayCellProps = { day: CalendarDay; isSelected: boolean; onPress: () => void };
@@ -32,7 +35,7 @@ function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
       label={formatDay(day, 'longDate', language)}
       role="radio"
       aria-checked={isSelected}
-      width={`${100 / 7}%`}
+      width={`${100 / COLUMN_COUNT}%`}
       padding="xxs"
       onPress={onPress}
     >
@@ -74,10 +77,12 @@ export function DateSheet({ selectedDay, onSelect, onClose }: Props): ReactNode 
   const today = getBerlinDay(useNow());
   const [otherDay, setOtherDay] = useState(selectedDay ?? addDays(today, DAY_COUNT));
   const days = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index));
+  // On the narrowest phones the gutter gives way to the touch targets.
+  const hasGutter = useWindowDimensions().width >= COLUMN_COUNT * MIN_TOUCH_SIZE + 24;
 
   return (
     <Sheet title={t('pickDate')} onClose={onClose}>
-      <Row flexWrap="wrap" paddingHorizontal="xs" paddingVertical="s">
+      <Row flexWrap="wrap" paddingHorizontal={hasGutter ? 'm' : 'xs'} paddingVertical="s">
         {days.map((day) => (
           <DayCell
             key={day}

@@ -9,7 +9,7 @@ import { formatClockRange, formatDay, joinParts } from '@/lib/format';
 
 import { getDayRange, type TimeRange } from './date-filter';
 import { eventsStrings } from './events.i18n';
-import type { ItemSchedule, Occurrence } from './occurrences';
+import { getOccurrences, type ItemSchedule, type Occurrence } from './occurrences';
 
 export type TextContext = { now: number; language: Language; t: Translate<typeof eventsStrings> };
 
@@ -65,16 +65,17 @@ export function describeOccurrence(
   return isRunning ? { status: t('onNow'), statusColor: 'success', text: `· ${text}` } : { text };
 }
 
-/** "Fri 12:00 – 21:00 · Sat, Sun 10:00 – 18:00": days with equal hours are named together. */
-export function summarizeOccurrences(
+/** One line for all days in `range` with equal hours, such as "Sat, Sun 10:00 – 18:00". */
+export function summarizeHours(
   schedule: ItemSchedule,
-  occurrences: Occurrence[],
+  range: TimeRange,
   context: TextContext,
-): string {
+): ScheduleLine {
+  const occurrences = getOccurrences(schedule, range);
   const groups = groupBy(occurrences, (occurrence) => formatHours(schedule, occurrence, context));
   const summaries = [...groups].map(([hours, group]) => {
     const weekdays = group.map(({ day }) => formatDay(day, 'shortWeekday', context.language));
     return group[0]?.sessions ? `${weekdays.join(', ')} ${hours}` : hours;
   });
-  return joinParts(summaries);
+  return { text: joinParts(summaries, '\n') };
 }

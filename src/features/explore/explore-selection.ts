@@ -14,9 +14,7 @@ function selectWithDistinctPosters(items: ContentSummary[]): ContentSummary[] {
 
 /** Stable for a Berlin day, and different on the next. */
 function rotateDaily(items: ContentSummary[], now: number): ContentSummary[] {
-  const dayIndex = getDaysBetween('1970-01-01', getBerlinDay(now));
-  const sortedItems = [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
-  return rotateItems(sortedItems, dayIndex);
+  return rotateItems(items, getDaysBetween('1970-01-01', getBerlinDay(now)));
 }
 
 export function selectDailyStories(stories: ContentSummary[], now: number): ContentSummary[] {

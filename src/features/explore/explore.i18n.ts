@@ -10,6 +10,7 @@ export const exploreStrings = defineStrings('explore', {
     en: 'Exhibitions, markets, films and plays',
     de: 'Ausstellungen, Märkte, Kino und Theater',
   },
+  weekendLead: { en: 'Our tip: {{title}}', de: 'Unser Tipp: {{title}}' },
   rainyDay: { en: 'Rainy day with children', de: 'Regentag mit Kindern' },
   freeEntry: { en: 'Free entry', de: 'Eintritt frei' },
   seeAll: { en: 'See all', de: 'Alle' },

@@ -29,12 +29,13 @@ export function WeekendCard({ onOpen }: Props): ReactNode {
     formatDateRange(getFilterRange(dateFilter, now), language),
     items.length > 0 && t('ideaCount', { count: items.length }),
   ]);
+  const teaser = leadingItem ? t('weekendLead', { title: leadingItem.title }) : t('weekendTeaser');
 
   return (
     <Box gap="xs">
       <Touchable
         {...CARD_PROPS}
-        label={joinParts([tEvents(kind), kicker], ', ')}
+        label={joinParts([tEvents(kind), kicker, teaser], ', ')}
         marginHorizontal="l"
         onPress={() => onOpen({ dateFilter })}
       >
@@ -48,7 +49,7 @@ export function WeekendCard({ onOpen }: Props): ReactNode {
           <Box flex={1} gap="xxs">
             <Text variant="kicker">{kicker}</Text>
             <Text variant="cardHeadline">{tEvents(kind)}</Text>
-            <Text variant="caption">{t('weekendTeaser')}</Text>
+            <Text variant="caption">{teaser}</Text>
           </Box>
           <Box padding="s" borderRadius="full" backgroundColor="accent">
             <Icon name="arrow-right" color="onAccent" />

@@ -8,18 +8,13 @@ import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import { toggleItem, uniqueBy } from '@/lib/collections';
 import { Chip, ChipRow } from '@/ui/chip';
-import type { IconName } from '@/ui/icon';
 import type { Option } from '@/ui/option-sheet';
 import { SelectChip } from '@/ui/select-chip';
 
 import { getItemType, type Filters } from './filters';
 import { listingsStrings } from './listings.i18n';
 
-const TAG_ICONS: Record<string, IconName> = {
-  free: 'tag-outline',
-  indoor: 'umbrella-outline',
-  family: 'human-male-child',
-};
+const FILTER_TAGS = ['free', 'indoor', 'family'];
 
 type ChipProps = { filters: Filters; onChange: (filters: Filters) => void };
 
@@ -51,7 +46,6 @@ function LocationChips({ filters, onChange }: ChipProps): ReactNode {
       {position && (
         <Chip
           kind="checkbox"
-          icon="near-me"
           label={t('nearestFirst')}
           isSelected={filters.isNearestFirst}
           onPress={() => onChange({ ...filters, isNearestFirst: !filters.isNearestFirst })}
@@ -67,11 +61,10 @@ export function EventFilterChips({ items, filters, onChange }: Props): ReactNode
   const typeOptions = useTypeOptions(items);
   return (
     <ChipRow>
-      {Object.entries(TAG_ICONS).map(([tag, icon]) => (
+      {FILTER_TAGS.map((tag) => (
         <Chip
           key={tag}
           kind="checkbox"
-          icon={icon}
           label={getLabel(tag)}
           isSelected={filters.tags.includes(tag)}
           onPress={() => onChange({ ...filters, tags: toggleItem(filters.tags, tag) })}
@@ -111,7 +104,6 @@ export function VenueFilterChips({ items, filters, onChange }: Props): ReactNode
         {items.some((item) => item.openingIntervals) && (
           <Chip
             kind="checkbox"
-            icon="clock-outline"
             label={t('openNow')}
             isSelected={filters.isOpenNow}
             onPress={() => onChange({ ...filters, isOpenNow: !filters.isOpenNow })}

@@ -66,7 +66,7 @@ export function PlaceFacts({ item }: { item: ContentSummary }): ReactNode {
   const hasUnknownHours = !item.openingHours && !item.startsAt && item.tags.includes('indoor');
 
   return (
-    <ListGroup>
+    <ListGroup borderColor="border">
       {item.startsAt ? (
         <Fact icon="calendar-blank-outline" label={t('when')}>
           <EventTimes item={item} />

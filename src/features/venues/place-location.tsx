@@ -17,7 +17,7 @@ const MAP_RADIUS_METERS = 350;
 export function PlaceLocation({ item }: { item: ContentSummary }): ReactNode {
   const t = useStrings(venuesStrings);
   return (
-    <Card>
+    <Card borderColor="border">
       {hasPosition(item) && (
         <Box height={MAP_HEIGHT}>
           <CityMap

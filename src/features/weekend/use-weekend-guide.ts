@@ -3,11 +3,7 @@ import type { ContentSummary } from '@/features/content/content-summary';
 import { rotateItems, separateEqualPosters } from '@/features/content/poster-variety';
 import { buildAgenda } from '@/features/events/agenda';
 import { getRemainingRange, type DateFilter, type TimeRange } from '@/features/events/date-filter';
-import {
-  summarizeOccurrences,
-  useTextContext,
-  type TextContext,
-} from '@/features/events/occurrence-text';
+import { summarizeHours, useTextContext } from '@/features/events/occurrence-text';
 import { getOccurrences } from '@/features/events/occurrences';
 import { applyFilters, type Filters } from '@/features/listings/filters';
 import type { ListingRow, ListingSection } from '@/features/listings/listing-sections';
@@ -17,13 +13,9 @@ import { getBerlinDay, getDaysBetween } from '@/lib/berlin-time';
 import { weekendStrings } from './weekend.i18n';
 
 const WEEKEND_VENUE_CATEGORIES = ['flea_market', 'culture'];
+const MAX_CAROUSEL_SIZE = 10;
 /** Any Monday; the order of the picks changes on Mondays. */
 const ROTATION_EPOCH = '2024-01-01';
-
-function toSummaryRow(item: ContentSummary, range: TimeRange, context: TextContext): ListingRow {
-  const text = summarizeOccurrences(item, getOccurrences(item, range), context);
-  return { item, scheduleLine: { text } };
-}
 
 /** Dated picks lead. The others take turns week by week. */
 function orderPicks(picks: ContentSummary[], range: TimeRange): ContentSummary[] {
@@ -62,7 +54,11 @@ export function useWeekendGuide(dateFilter: DateFilter, filters: Filters): Weeke
   const picks = items.filter((item) => item.type === 'weekend_pick');
   const events = items.filter((item) => item.type === 'event' || item.category === 'flea_market');
   const cultureVenues = items.filter((item) => item.category === 'culture');
-  const toRow = (item: ContentSummary): ListingRow => toSummaryRow(item, range, context);
+  const toRow = (item: ContentSummary): ListingRow => ({
+    item,
+    scheduleLine: summarizeHours(item, range, context),
+  });
+  const pickRows = orderPicks(picks, range).map(toRow);
 
   return {
     candidates,
@@ -71,10 +67,11 @@ export function useWeekendGuide(dateFilter: DateFilter, filters: Filters): Weeke
         key: 'picks',
         title: t('picks'),
         isCarousel: true,
-        rows: orderPicks(picks, range).map(toRow),
+        rows: pickRows.slice(0, MAX_CAROUSEL_SIZE),
       },
       ...buildAgenda(events, range, context),
       { key: 'culture', title: t('culture'), rows: cultureVenues.map(toRow) },
+      { key: 'morePicks', title: t('morePicks'), rows: pickRows.slice(MAX_CAROUSEL_SIZE) },
     ],
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ContentSection } from '@/features/content/content-sections';
 import { OfflineBar } from '@/features/content/feed-states';
 import { useFeedSync } from '@/features/content/use-feed-sync';
+import { CommuteCard } from '@/features/departures/commute-card';
 import { CategoriesSection } from '@/features/explore/categories-section';
 import { exploreStrings } from '@/features/explore/explore.i18n';
 import { FirstSyncBanner } from '@/features/explore/first-sync-banner';
@@ -65,6 +66,12 @@ export function ExploreScreen({ navigation }: ScreenProps<'Explore'>): ReactNode
                 onPress: () => navigation.navigate('Essentials'),
               },
             ]}
+          />
+          <CommuteCard
+            onOpenStation={(station) => navigation.navigate('StationBoard', { station })}
+            onGoHome={(to) => navigation.navigate('JourneyPlanner', { to })}
+            onSetHome={() => navigation.navigate('EndpointSearch', { purpose: 'home' })}
+            onFindStation={() => navigation.navigate('StationSearch')}
           />
           <FirstSyncBanner />
         </Box>

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { CoverPage, CoverPageSkeleton } from '@/features/content/cover-page';
 import { MissingItemState } from '@/features/content/feed-states';
 import { MarkdownBody } from '@/features/content/markdown-body';
+import { toStopLocation } from '@/features/stations/station';
+import { StationRow } from '@/features/stations/station-row';
 import { PlaceActions } from '@/features/venues/place-actions';
 import { PlaceFacts } from '@/features/venues/place-facts';
 import { PlaceHeading } from '@/features/venues/place-heading';
@@ -60,6 +62,13 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
         ) : null}
         {stations.length > 0 && <SectionHeader title={t('nearestStations')} marginTop="m" />}
       </Box>
+      {stations.map((station) => (
+        <StationRow
+          key={station.stopId}
+          station={station}
+          onPress={() => navigation.push('StationBoard', { station: toStopLocation(station) })}
+        />
+      ))}
       <RelatedContent
         item={item}
         onOpenPlace={(id) => navigation.push('PlaceDetail', { id })}
