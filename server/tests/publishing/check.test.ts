@@ -114,6 +114,7 @@ describe('en.md', () => {
       createMarkdown('A', '![a](https://example.org/a.png)'),
       'body: expected no image',
     ],
+    ['control characters', createMarkdown('A', 'a\u001Bb'), 'body: expected text without'],
     ['HTML', createMarkdown('A', '<b>a</b>'), 'body: expected Markdown'],
     ['Windows-1252', Buffer.from(createMarkdown('Köln'), 'latin1'), 'expected UTF-8'],
   ])('reports %s', async (_name, markdown, expectedMessage) => {

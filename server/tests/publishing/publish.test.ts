@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createSampleEntries } from '../../dev/sample-content/sample-entries.ts';
+import { stops } from '../../src/db/schema/stops.ts';
 import {
   createItem,
   createMarkdown,
@@ -8,7 +9,7 @@ import {
   useTestFeed,
 } from '../support/test-content.ts';
 
-const { publish, getPage, getItem } = useTestFeed();
+const { database, publish, getPage, getItem } = useTestFeed();
 
 it('reports what was added, changed and removed', async () => {
   await publish({
@@ -118,16 +119,28 @@ it('locates a story at its first linked place', async () => {
   expect(await getItem('story')).toMatchObject({ district: 'pankow', lat: 52.55, lng: 13.41 });
 });
 
+it('adds the nearest stations to a venue', async () => {
+  const lines = [{ name: 'U5', product: 'subway', color: '#7E5330' }];
+  const station = { stopId: '1', name: 'Rathaus', searchName: 'rathaus', weight: 1, lines };
+  await database.insert(stops).values({ ...station, lat: 52.521, lng: 13.405 });
+
+  await publish(createItem('venue/museum'));
+
+  expect((await getItem('museum')).nearestStations).toMatchObject([
+    { name: 'Rathaus', distanceMeters: 111 },
+  ]);
+});
+
 describe('itinerary', () => {
   // The legs are 801 m (10 minutes on foot) and 5,004 m (20 minutes by transit).
-  const stops = `
+  const stopList = `
   - { placeId: museum, stayMinutes: 60 }
   - { name: Park, lat: 52.5272, lng: 13.405, stayMinutes: 15 }
   - { name: Lake, lat: 52.5722, lng: 13.405, stayMinutes: 5 }`;
   const files = {
     ...createItem('venue/museum'),
     'venue/museum/de.md': createMarkdown('Das Museum'),
-    ...createItem('itinerary/tour', { stops }),
+    ...createItem('itinerary/tour', { stops: stopList }),
     'itinerary/tour/de.md': createMarkdown('Die Tour', '', 'stopNotes: [Erste, "", Dritte]'),
   };
 

@@ -20,6 +20,7 @@ it.each([
   ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
   ['UTF-16', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
   ['decomposed umlauts', (text) => text.normalize('NFD')],
+  ['no-break spaces', (text) => text.replaceAll(': ', ':\u00A0')],
   ['leading empty lines', (text) => `\n\n${text}`],
   ['the district as "Neukölln"', (text) => text.replace('neukoelln', 'Neukölln')],
   ['a decimal comma', (text) => text.replace('52.52', '52,52')],

@@ -82,6 +82,10 @@ it('skips an invalid event and imports the others', async () => {
   expect([items.length, results[0].warnings.length]).toEqual([1, 1]);
 });
 
+it('reads lines with trailing spaces', async () => {
+  expect(await importStarts([CONCERT.map((line) => `${line} `)])).toEqual(['2027-01-20T19:00']);
+});
+
 it('leaves out a private event', async () => {
   expect(await importStarts([[...CONCERT, 'CLASS:PRIVATE']])).toEqual([]);
 });

@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 
+import { buildDataset } from '../../src/modules/places/import/build-dataset.ts';
+import { replaceDataset } from '../../src/modules/places/import/replace-dataset.ts';
 import { useTestImport } from './test-sources.ts';
 
-const { runImport } = useTestImport();
+const { database, runImport } = useTestImport();
 
 const FESTIVAL = {
   id: '7',
@@ -102,4 +104,12 @@ it('removes a festival that is marked as cancelled', async () => {
   await importFestival();
 
   expect(await importFestival({ bezeichnung: 'Lindenfest (abgesagt)' })).toBeUndefined();
+});
+
+it('geocodes the address of a festival', async () => {
+  const position = { lat: 52.474, lng: 13.445 };
+  const tags = { 'addr:street': 'Lindenweg', 'addr:housenumber': '4', 'addr:postcode': '12055' };
+  await replaceDataset(database, await buildDataset([{ id: 'node/1', points: [position], tags }]));
+
+  expect(await importFestival({ strasse: 'Lindenweg 4' })).toMatchObject(position);
 });

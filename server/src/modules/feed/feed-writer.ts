@@ -25,7 +25,8 @@ export type FeedChanges = {
   previousCount: number;
 };
 
-type Row = Omit<typeof feedRecords.$inferInsert, 'updatedAt'>;
+type StampedRow = typeof feedRecords.$inferInsert;
+type Row = Omit<StampedRow, 'updatedAt'>;
 
 const INSERT_BATCH_SIZE = 500;
 const ROW_IDENTITY = { id: feedRecords.id, origin: feedRecords.origin, kind: feedRecords.kind };
@@ -40,6 +41,20 @@ async function lockClock(transaction: Transaction): Promise<number> {
   return clock?.lastUpdatedAt.getTime() ?? 0;
 }
 
+/** Passes the rows as one JSON parameter: the query builder is slow with thousands of values. */
+async function upsertRows(transaction: Transaction, rows: StampedRow[]): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO ${feedRecords} (id, origin, kind, hash, en, de, expires_at, updated_at)
+    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS row (
+      id text, origin text, kind text, hash text, en json, de json,
+      "expiresAt" timestamptz, "updatedAt" timestamptz
+    )
+    ON CONFLICT (id) DO UPDATE SET
+      origin = excluded.origin, kind = excluded.kind, hash = excluded.hash,
+      en = excluded.en, de = excluded.de,
+      expires_at = excluded.expires_at, updated_at = excluded.updated_at`);
+}
+
 /**
  * Gives each row its own millisecond after `clockMs`. Writers hold the clock's lock until they
  * commit, so a row never becomes visible behind a cursor that a client already has.
@@ -50,21 +65,7 @@ async function writeRows(transaction: Transaction, rows: Row[], clockMs: number)
   const firstMs = Math.max(Date.now(), clockMs + 1);
   const stampedRows = rows.map((row, index) => ({ ...row, updatedAt: new Date(firstMs + index) }));
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    await transaction
-      .insert(feedRecords)
-      .values(stampedRows.slice(offset, offset + INSERT_BATCH_SIZE))
-      .onConflictDoUpdate({
-        target: feedRecords.id,
-        set: {
-          origin: sql`excluded.origin`,
-          kind: sql`excluded.kind`,
-          hash: sql`excluded.hash`,
-          en: sql`excluded.en`,
-          de: sql`excluded.de`,
-          expiresAt: sql`excluded.expires_at`,
-          updatedAt: sql`excluded.updated_at`,
-        },
-      });
+    await upsertRows(transaction, stampedRows.slice(offset, offset + INSERT_BATCH_SIZE));
   }
   await transaction.update(feedClock).set({ lastUpdatedAt: new Date(firstMs + rows.length - 1) });
 }

@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import { TIME_ZONE } from '../../city.ts';
 
-export type ParsedDate = { dateTime: DateTime; hasTime: boolean };
+type ParsedDate = { dateTime: DateTime; hasTime: boolean };
 
 const ISO_DATE_TIME = /^\d{4}-\d\d-\d\d([T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?)?$/;
 const DATE_AND_TIME = /^(.+?)(?:,? (\d{1,2}:\d\d(?::\d\d)?)(?: Uhr)?)?$/;

@@ -68,7 +68,7 @@ const commonFields = {
   publishedAt: instantField,
 };
 
-export function checkPosition(
+function checkPosition(
   { district, lat, lng }: Pick<ItemFacts, 'district' | 'lat' | 'lng'>,
   context: z.RefinementCtx,
 ): void {

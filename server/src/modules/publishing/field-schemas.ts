@@ -18,7 +18,7 @@ function createScalarField<T>(
   parse: (text: string) => T | undefined,
 ): z.ZodType<T, string> {
   return z.string({ error: `expected ${expectation}` }).transform((text, context) => {
-    const value = parse(text.trim());
+    const value = parse(text.trim().replace(/\s+/g, ' '));
     if (value !== undefined) return value;
 
     const excerpt = JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
@@ -28,10 +28,9 @@ function createScalarField<T>(
 }
 
 export function createTextField(maxLength: number): z.ZodType<string, string> {
-  return createScalarField(`text of 1 to ${maxLength} characters`, (text) => {
-    const line = text.replace(/[\t\n ]+/g, ' ');
-    return line && line.length <= maxLength && !/\p{Cc}/u.test(line) ? line : undefined;
-  });
+  return createScalarField(`text of 1 to ${maxLength} characters`, (text) =>
+    text && text.length <= maxLength && !/[\p{Cc}\p{Cs}]/u.test(text) ? text : undefined,
+  );
 }
 
 /** Accepts any spelling of a choice: "Neukölln" for neukoelln, "Flea market" for flea_market. */

@@ -4,7 +4,7 @@ import type { Translation } from './content-types.ts';
 import { MAX_BODY_LENGTH } from './field-schemas.ts';
 import { parseYamlFields, type ReportProblem } from './yaml-fields.ts';
 
-const FRONT_MATTER = /^(\s*---[ \t]*\n.*?)^[ \t]*---[ \t]*$(.*)/ms;
+const FRONT_MATTER = /^(\s*---[ \t]*\n(?:.*?\n)??)[ \t]*---[ \t]*(?:\n|$)(.*)/s;
 
 /** YAML would silently drop the end of "title: Platform #17" as a comment. */
 const UNQUOTED_NUMBER_SIGN = /^ *(?:(\w+):|-) +[^\s"'|>[].* #\S/m;
@@ -29,6 +29,7 @@ function findBodyProblems(body: string): string[] {
   if (/(?<!\\)<(\/?[a-z][a-z0-9]*(\s[^<>]*)?\/?>|!--)/i.test(body)) {
     problems.push('expected Markdown, found HTML');
   }
+  if (/[^\P{Cc}\n\t]/u.test(body)) problems.push('expected text without control characters');
   return problems;
 }
 
@@ -38,7 +39,7 @@ export function parseTranslation(
   frontMatterSchema: z.ZodType<Omit<Translation, 'body'>>,
   report: ReportProblem,
 ): Translation | undefined {
-  const match = text.trimStart().startsWith('---') ? FRONT_MATTER.exec(text) : null;
+  const match = FRONT_MATTER.exec(text);
   if (!match) {
     report({ message: 'expected title and teaser between two "---" lines at the top' });
     return undefined;

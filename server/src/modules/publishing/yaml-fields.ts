@@ -85,7 +85,8 @@ export function parseYamlFields<T>(
 ): T | undefined {
   let fields: unknown;
   try {
-    fields = load(text, { schema: TEXT_SCHEMA });
+    // Text pasted from a web page has no-break spaces, which YAML does not accept as separators.
+    fields = load(text.replaceAll('\u00A0', ' '), { schema: TEXT_SCHEMA });
   } catch (error) {
     report({ message: describeSyntaxError(error) });
     return undefined;

@@ -30,7 +30,12 @@ function extractComponents(calendar: string, name: string): string[] {
  * lets one cancelled occurrence cancel its series, and throws for the file if one rule is invalid.
  */
 export function splitCalendar(text: string): string[] {
-  const calendar = text.replace(/\r\n?/g, '\n').replace(/\n[ \t]/g, '');
+  const calendar = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/\n[ \t]/g, '')
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n');
   if (!/^BEGIN:VCALENDAR/m.test(calendar) || !/^END:VCALENDAR/m.test(calendar)) {
     throw new Error('expected a complete iCalendar document');
   }

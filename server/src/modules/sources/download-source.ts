@@ -3,7 +3,7 @@ import type { ReadableStream } from 'node:stream/web';
 
 import { decodeBuffer } from 'encoding-sniffer';
 
-export const MAX_SOURCE_BYTES = 5_000_000;
+const MAX_SOURCE_BYTES = 5_000_000;
 const DEFAULT_TIMEOUT_MS = 20_000;
 const USER_AGENT = 'Spreeline/1.0 (Berlin city guide; news and event importer)';
 

@@ -1,5 +1,8 @@
 import type { ItemEntry, ItemFacts } from '../publishing/content-types.ts';
 
+/** A longer field of a source is cut before it is processed. */
+export const MAX_FIELD_LENGTH = 10_000;
+
 /** One entry of a source. All text is plain text, of any length. */
 export type ImportedItem = {
   /** Stays the same when the source corrects the entry. */

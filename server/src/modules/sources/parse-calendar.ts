@@ -10,7 +10,12 @@ import {
   type Occurrence,
 } from './calendar-occurrences.ts';
 import { isCancellationNotice } from './classification.ts';
-import { parseEntries, type ImportedItem, type ParsedSource } from './imported-item.ts';
+import {
+  MAX_FIELD_LENGTH,
+  parseEntries,
+  type ImportedItem,
+  type ParsedSource,
+} from './imported-item.ts';
 import type { CalendarSource } from './source-list.ts';
 
 type Component = { event: VEvent; occurrences: Occurrence[] };
@@ -18,7 +23,7 @@ type Component = { event: VEvent; occurrences: Occurrence[] };
 const HTML_TAG = /<\/?(a|b|br|div|em|i|li|p|span|strong|ul)\b[^<>]*>/i;
 
 function readDescription(event: VEvent): string {
-  const description = readProperty(event.description);
+  const description = readProperty(event.description).slice(0, MAX_FIELD_LENGTH);
   return HTML_TAG.test(description) ? convertHtmlToText(description) : description;
 }
 

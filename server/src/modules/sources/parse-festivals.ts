@@ -6,7 +6,12 @@ import { parseBerlinDate } from '../publishing/berlin-time.ts';
 import { isWebUrl, MAX_TEASER_LENGTH } from '../publishing/field-schemas.ts';
 import { classifyFestival, findDistrictByName, isCancellationNotice } from './classification.ts';
 import { resolveFestivalTimes } from './festival-times.ts';
-import { parseEntries, type ImportedItem, type ParsedSource } from './imported-item.ts';
+import {
+  MAX_FIELD_LENGTH,
+  parseEntries,
+  type ImportedItem,
+  type ParsedSource,
+} from './imported-item.ts';
 import type { Source } from './source-list.ts';
 
 const FESTIVAL_LIST_PAGE =
@@ -18,7 +23,11 @@ const FREE_ADMISSION = /(^|[,.;\n] ?)Eintritt frei *($|[,.;!\n])/i;
 const textField = z
   .union([z.string(), z.number()])
   .nullish()
-  .transform((value) => String(value ?? '').trim());
+  .transform((value) =>
+    String(value ?? '')
+      .slice(0, MAX_FIELD_LENGTH)
+      .trim(),
+  );
 
 // The organiser's name and email address are deliberately not read.
 const festivalSchema = z.object({

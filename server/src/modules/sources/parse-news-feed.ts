@@ -4,7 +4,12 @@ import { convertHtmlToText } from '../../lib/html-to-text.ts';
 import { isWebUrl } from '../publishing/field-schemas.ts';
 import { classifyNews, findDistrictByName, findDistrictInTitle } from './classification.ts';
 import { parseFeedDate } from './feed-date.ts';
-import { parseEntries, type ImportedItem, type ParsedSource } from './imported-item.ts';
+import {
+  MAX_FIELD_LENGTH,
+  parseEntries,
+  type ImportedItem,
+  type ParsedSource,
+} from './imported-item.ts';
 import type { Source } from './source-list.ts';
 
 type FeedText = { value?: string; type?: string };
@@ -21,7 +26,6 @@ type FeedEntry = {
 /** The parser accepts a document that is cut off between two elements. */
 const CLOSING_ROOT_TAG = /<\/(\w+:)?(rss|feed|RDF)\s*>/i;
 const PRESS_RELEASE_NUMBER = /pressemitteilung\.(\d+)\.php/;
-const MAX_HTML_LENGTH = 10_000;
 
 function readFeedEntries(xml: string): FeedEntry[] {
   if (!CLOSING_ROOT_TAG.test(xml)) throw new Error('expected a complete RSS or Atom document');
@@ -49,7 +53,8 @@ function readFeedEntries(xml: string): FeedEntry[] {
 }
 
 function readText({ value = '', type }: FeedText = {}): string {
-  return type === 'text' ? value : convertHtmlToText(value.slice(0, MAX_HTML_LENGTH));
+  const text = value.slice(0, MAX_FIELD_LENGTH);
+  return type === 'text' ? text : convertHtmlToText(text);
 }
 
 function getIdentity(link: URL, guid: string | undefined): string {
