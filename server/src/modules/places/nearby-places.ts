@@ -9,6 +9,7 @@ import { isOpenAt } from '../../lib/opening-hours.ts';
 import type { NearbyPlace, PlaceCategory } from './places-schemas.ts';
 
 const RESULT_LIMIT = 100;
+const INNER_RADIUS_FRACTION = 1 / 3;
 const EVALUATIONS_PER_TICK = 20;
 
 type NearbyQuery = Point & { radius: number; category: PlaceCategory; openNow?: boolean };
@@ -21,7 +22,7 @@ function selectDistance({ lat, lng }: Point): SQL<number> {
   ))`;
 }
 
-export async function findNearbyPlaces(
+async function findWithinRadius(
   database: Database,
   query: NearbyQuery,
   now: Date,
@@ -55,4 +56,15 @@ export async function findNearbyPlaces(
     if ((index + 1) % EVALUATIONS_PER_TICK === 0) await setImmediate();
   }
   return nearbyPlaces;
+}
+
+/** In a dense area a part of the radius fills the limit, at a fraction of the cost. */
+export async function findNearbyPlaces(
+  database: Database,
+  query: NearbyQuery,
+  now: Date,
+): Promise<NearbyPlace[]> {
+  const innerQuery = { ...query, radius: query.radius * INNER_RADIUS_FRACTION };
+  const innerPlaces = await findWithinRadius(database, innerQuery, now);
+  return innerPlaces.length === RESULT_LIMIT ? innerPlaces : findWithinRadius(database, query, now);
 }

@@ -1,4 +1,4 @@
-import { getDistanceMeters, type Point } from '../../../lib/geo.ts';
+import type { Point } from '../../../lib/geo.ts';
 import { getCentre } from '../point-sets.ts';
 import { buildSearchTerms, type SearchTermRow } from './build-search-terms.ts';
 import {
@@ -14,7 +14,6 @@ import { getAddress, getArea, getPlaces, getStreetName } from './tags.ts';
 
 /** An element without an area of its own takes that of the nearest one within this distance. */
 const AREA_DISTANCE_METERS = 3000;
-const STREET_POINT_SPACING_METERS = 50;
 
 export type Dataset = {
   places: PlaceRow[];
@@ -24,17 +23,6 @@ export type Dataset = {
   /** The number of ways and squares that the streets consist of. */
   streetSectionCount: number;
 };
-
-/** Drops the nodes that only shape a curve, which saves most of a street's memory. */
-function thinPoints(points: Point[]): Point[] {
-  const keptPoints: Point[] = [];
-  for (const point of points) {
-    const previous = keptPoints.at(-1);
-    if (previous && getDistanceMeters(previous, point) < STREET_POINT_SPACING_METERS) continue;
-    keptPoints.push(point);
-  }
-  return keptPoints;
-}
 
 /** Turns OpenStreetMap features into table rows. */
 export async function buildDataset(
@@ -57,7 +45,7 @@ export async function buildDataset(
     if (street) {
       streetSectionCount += 1;
       // A relation's points are the corners of bounding boxes, which lie off the street.
-      const streetNodes = id.startsWith('relation/') ? [{ lat, lng }] : thinPoints(points);
+      const streetNodes = id.startsWith('relation/') ? [{ lat, lng }] : points;
       for (const node of streetNodes) streetPoints.push({ lat: node.lat, lng: node.lng, street });
     }
 

@@ -14,7 +14,7 @@ const DUPLICATE_DISTANCE_METERS = 500;
 const POSTCODE_DISTANCE_METERS = 500;
 const POSTCODE_NEIGHBOUR_COUNT = 5;
 
-export type Address = Point & AddressTags & { area: string | undefined };
+type Address = Point & AddressTags & { area: string | undefined };
 /** A node of a street's way, or an address on that street. */
 export type StreetPoint = Address | (Point & { street: string });
 export type StreetRow = typeof streets.$inferInsert;

@@ -7,7 +7,7 @@ const METERS_PER_LAT_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 const METERS_PER_LNG_DEGREE = METERS_PER_LAT_DEGREE * Math.cos((CITY_CENTRE.lat * Math.PI) / 180);
 
 /** Returns up to `limit` items within `radiusMeters` of `centre`, nearest first. */
-export type NeighbourSearch<T> = (centre: Point, radiusMeters: number, limit?: number) => T[];
+type NeighbourSearch<T> = (centre: Point, radiusMeters: number, limit?: number) => T[];
 
 /** Plane coordinates in metres, within 3% of the true distances across the region. */
 export function projectPoint({ lat, lng }: Point): [x: number, y: number] {
