@@ -89,7 +89,7 @@ export const feedPageSchema = z
   .openapi('FeedPage');
 
 export type ContentItem = z.infer<typeof contentItemSchema>;
-export type CuratedItinerary = z.infer<typeof curatedItinerarySchema>;
+type CuratedItinerary = z.infer<typeof curatedItinerarySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
 export type ContentImage = z.infer<typeof imageSchema>;

@@ -15,7 +15,7 @@ import { parseFestivals } from './parse-festivals.ts';
 import { parseNewsFeed } from './parse-news-feed.ts';
 import type { Source } from './source-list.ts';
 
-export type SourceResult = { name: string } & (
+type SourceResult = { name: string } & (
   { changes: FeedChanges; warnings: string[] } | { error: string }
 );
 
