@@ -12,6 +12,7 @@ input {
 .map-label {
   font: 500 11px IBMPlexSans_500Medium;
   letter-spacing: 0.6px;
+  paint-order: stroke;
   text-transform: uppercase;
   white-space: nowrap;
 }

@@ -2,7 +2,7 @@ import type { Polyline as PolylineData } from '@/api/types';
 import { useTheme } from '@/ui/theme';
 import { divIcon } from 'leaflet';
 import { useState, type ReactNode } from 'react';
-import { Marker, Pane, Polygon, Polyline, useMapEvent } from 'react-leaflet';
+import { Marker, Pane, Polygon, Polyline, useMap, useMapEvent } from 'react-leaflet';
 
 import { NEIGHBOURHOODS, PARKS, WATERWAYS } from './landscape';
 import { streets } from './streets.json';
@@ -15,7 +15,8 @@ const MIN_LABEL_ZOOM = 11.5;
 export function LeafletBaseLayer(): ReactNode {
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(0);
-  const map = useMapEvent('moveend', () => setZoom(map.getZoom()));
+  const map = useMap();
+  useMapEvent('moveend', () => setZoom(map.getZoom()));
   const toPixels = (meters: number): number =>
     Math.max(1, (meters * 2 ** zoom) / BERLIN_METERS_PER_PIXEL_AT_ZOOM_0);
 
@@ -41,13 +42,13 @@ export function LeafletBaseLayer(): ReactNode {
           <Marker
             key={name}
             position={position}
-            zIndexOffset={1000}
+            pane="shadowPane"
             interactive={false}
             keyboard={false}
             icon={divIcon({
               className: 'map-marker',
               iconSize: [0, 0],
-              html: `<span class="map-label" aria-hidden="true" style="color: ${colors.textMuted}">${name}</span>`,
+              html: `<span class="map-label" aria-hidden="true" style="color: ${colors.textMuted}; -webkit-text-stroke: 3px ${colors.mapLand}">${name}</span>`,
             })}
           />
         ))}

@@ -83,9 +83,16 @@ type Props = {
   count: number;
   /** False while the card is scrolled out of view: it then sends no requests. */
   isVisible?: boolean;
+  /** For a screen that has no source note of its own. */
+  showsSource?: boolean;
 };
 
-export function NextDepartures({ station, count, isVisible = true }: Props): ReactNode {
+export function NextDepartures({
+  station,
+  count,
+  isVisible = true,
+  showsSource,
+}: Props): ReactNode {
   const t = useStrings(departureStrings);
   const tLive = useStrings(liveDataStrings);
   const tCommon = useStrings(commonStrings);
@@ -112,7 +119,14 @@ export function NextDepartures({ station, count, isVisible = true }: Props): Rea
 
   const departures = getUpcomingDepartures(board.data.departures, now).slice(0, count);
   if (departures.length === 0) return <IconText icon="clock-outline" text={t('emptyTitle')} />;
-  return departures.map((departure) => (
-    <CompactRow key={getDepartureKey(departure)} departure={departure} />
-  ));
+  return (
+    <>
+      {departures.map((departure) => (
+        <CompactRow key={getDepartureKey(departure)} departure={departure} />
+      ))}
+      {showsSource && (
+        <Text variant="caption">{tLive('credit', { sourceName: board.data.sourceName })}</Text>
+      )}
+    </>
+  );
 }

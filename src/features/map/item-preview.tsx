@@ -4,12 +4,11 @@ import type { StopLocation } from '@/api/types';
 import { ContentRow } from '@/features/content/content-row';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { NextDepartures } from '@/features/departures/next-departures';
-import { DisruptionNotice } from '@/features/disruptions/disruption-notice';
-import type { Endpoint } from '@/features/journeys/endpoint';
 import { AddToItineraryButton } from '@/features/itineraries/add-to-itinerary-button';
+import type { Endpoint } from '@/features/journeys/endpoint';
 import { getLineKey } from '@/features/lines/line';
 import { LineBadges } from '@/features/lines/line-badge';
-import { TransportSourceNote } from '@/features/live-data/live-states';
+import { liveDataStrings } from '@/features/live-data/live-data.i18n';
 import { useLocation } from '@/features/location/use-location';
 import { PlaceCard } from '@/features/places/place-card';
 import { usePlaceCategoryLabel } from '@/features/places/place-labels';
@@ -50,7 +49,7 @@ function StationPreview({ item, actions }: Props<MapItemOf<'station'>>): ReactNo
     <Box paddingHorizontal="l" paddingVertical="s" gap="s">
       <CardHeader title={station.name} onClose={actions.onClose} />
       <Box>
-        <NextDepartures station={station} count={DEPARTURE_COUNT} />
+        <NextDepartures station={station} count={DEPARTURE_COUNT} showsSource />
       </Box>
       <Row gap="s" alignItems="stretch">
         <Button
@@ -75,28 +74,39 @@ function StationPreview({ item, actions }: Props<MapItemOf<'station'>>): ReactNo
 
 function DisruptionPreview({ item, actions }: Props<MapItemOf<'disruption'>>): ReactNode {
   const t = useStrings(mapStrings);
+  const tLive = useStrings(liveDataStrings);
   const lines = uniqueBy(
     item.disruptions.flatMap((disruption) => disruption.lines),
     getLineKey,
   );
   return (
-    <Box paddingTop="s">
-      <Box paddingHorizontal="l">
-        <CardHeader title={item.name} onClose={actions.onClose}>
-          <LineBadges lines={lines} maxCount={MAX_BADGE_COUNT} />
-        </CardHeader>
-      </Box>
-      {item.disruptions.map((disruption) => (
-        <DisruptionNotice key={disruption.id} disruption={disruption} />
+    <Box paddingHorizontal="l" paddingVertical="s" gap="s">
+      <CardHeader title={item.name} onClose={actions.onClose}>
+        <LineBadges lines={lines} maxCount={MAX_BADGE_COUNT} />
+      </CardHeader>
+      {item.disruptions.map(({ id, title }) => (
+        <Text key={id} variant="controlStrong" color="warning">
+          {title}
+        </Text>
       ))}
-      <Button
-        label={t('allDisruptions')}
-        variant="secondary"
-        size="small"
-        marginHorizontal="l"
-        onPress={actions.onOpenDisruptions}
-      />
-      <TransportSourceNote sourceName={item.sourceName} paddingVertical="s" />
+      <Row gap="s" alignItems="stretch">
+        <Button
+          label={t('details')}
+          icon="alert-outline"
+          size="small"
+          flex={1}
+          onPress={actions.onOpenDisruptions}
+        />
+        <Button
+          label={t('allDepartures')}
+          icon="clock-outline"
+          variant="secondary"
+          size="small"
+          flex={1}
+          onPress={() => actions.onOpenStation(item.station)}
+        />
+      </Row>
+      <Text variant="caption">{tLive('credit', { sourceName: item.sourceName })}</Text>
     </Box>
   );
 }

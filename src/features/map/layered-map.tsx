@@ -32,7 +32,8 @@ type Props = {
   topPadding: number;
   viewport: MapViewport | undefined;
   onViewportChange: (viewport: MapViewport) => void;
-  onSelect: (id: string | undefined) => void;
+  onSelect: (item: MapItem) => void;
+  onDeselect: () => void;
 };
 
 /** The Map tab's lines, pins and station dots. */
@@ -42,18 +43,17 @@ export function LayeredMap({
   topPadding,
   viewport,
   onSelect,
+  onDeselect,
   ...cameraProps
 }: Props): ReactNode {
   const { pinItems, stationItems, railLines } = layers;
   const t = useStrings(mapStrings);
   const userMarkers = useUserMarkers();
 
-  function toMarker(
-    { id, kind, name, lat, lng }: MapItem,
-    appearance: MarkerAppearance,
-  ): MapMarker {
+  function toMarker(item: MapItem, appearance: MarkerAppearance): MapMarker {
+    const { id, kind, name, lat, lng } = item;
     const label = kind === 'disruption' ? t('disruptionAt', { name }) : name;
-    return { id, position: { lat, lng }, appearance, label, onPress: () => onSelect(id) };
+    return { id, position: { lat, lng }, appearance, label, onPress: () => onSelect(item) };
   }
 
   const pins = pinItems.map((item) => toMarker(item, { kind: 'pin', ...item.pinStyle }));
@@ -77,12 +77,12 @@ export function LayeredMap({
     <ClusteredMap
       {...cameraProps}
       label={t('map')}
-      padding={{ top: topPadding, bottom: 0 }}
+      padding={{ top: topPadding, right: 0, bottom: 0, left: 0 }}
       lines={railLines}
       pins={pins}
       selectedPinId={selectedItem?.id}
       markers={[...stationMarkers, ...userMarkers, ...temporaryPins]}
-      onPress={() => onSelect(undefined)}
+      onPress={onDeselect}
     />
   );
 }

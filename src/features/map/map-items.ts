@@ -29,7 +29,7 @@ export type MapItem = Point & { id: string; name: string; pinStyle: PinStyle } &
     | { kind: 'content'; content: ContentSummary }
     | { kind: 'saved'; entry: SavedEntry }
     | { kind: 'station'; station: StopLocation; lines: Line[] }
-    | { kind: 'disruption'; disruptions: Disruption[]; sourceName: string }
+    | { kind: 'disruption'; station: StopLocation; disruptions: Disruption[]; sourceName: string }
     | { kind: 'match'; match: PlaceMatch }
   );
 
@@ -108,6 +108,7 @@ export function createDisruptionItems(
     lat,
     lng,
     pinStyle: DISRUPTION_PIN,
+    station: { stopId, name, lat, lng },
     sourceName,
     disruptions: currentDisruptions.filter((disruption) =>
       disruption.stops.some((stop) => stop.stopId === stopId),

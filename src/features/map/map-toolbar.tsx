@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { liveDataStrings } from '@/features/live-data/live-data.i18n';
 import type { FailedQuery } from '@/features/live-data/live-states';
-import { commonStrings } from '@/i18n/common.i18n';
-import { IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { updateSettings, useSettings, type MapLayer } from '@/features/settings/settings-store';
+import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import { toggleItem } from '@/lib/collections';
+import { IconButton } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chip';
+import { Icon } from '@/ui/icon';
 import { Box, Row, Text } from '@/ui/primitives';
 import { SearchButton } from '@/ui/search-field';
 import { FLOATING_SHADOW } from '@/ui/theme';

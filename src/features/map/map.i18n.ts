@@ -39,7 +39,7 @@ export const mapStrings = defineStrings('map', {
   kind_place: { en: 'Place', de: 'Ort' },
   disruptionAt: { en: 'Disruption at {{name}}', de: 'Störung: {{name}}' },
   allDepartures: { en: 'Departures', de: 'Abfahrten' },
-  allDisruptions: { en: 'All disruptions', de: 'Alle Störungen' },
+  details: { en: 'Details', de: 'Details' },
 
   list: { en: 'List', de: 'Liste' },
   listSpoken: { en: 'List what is in view', de: 'Kartenausschnitt als Liste' },

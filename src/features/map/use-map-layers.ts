@@ -1,8 +1,8 @@
 import { useContentSummaries } from '@/features/content/content-queries';
 import { useDisruptions } from '@/features/disruptions/use-disruptions';
+import { hasKnownDays } from '@/features/events/agenda';
 import { getRemainingRange } from '@/features/events/date-filter';
 import { getOccurrences } from '@/features/events/occurrences';
-import { hasKnownDays } from '@/features/events/agenda';
 import type { FailedQuery } from '@/features/live-data/live-states';
 import { useSavedEntries } from '@/features/saved-places/saved-entries';
 import { useSettings, type MapLayer } from '@/features/settings/settings-store';

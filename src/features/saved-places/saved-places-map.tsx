@@ -7,6 +7,7 @@ import { getBoundsOf } from '@/lib/geo';
 import type { MapMarker } from '@/services/map-view';
 import { Icon } from '@/ui/icon';
 import { ClusteredMap } from '@/ui/map/clustered-map';
+import { MAP_BOTTOM_MARGIN, MapFooter } from '@/ui/map/map-footer';
 import { PreviewCard } from '@/ui/map/preview-card';
 import { Box } from '@/ui/primitives';
 import { useBottomInset } from '@/ui/use-bottom-inset';
@@ -16,20 +17,19 @@ import { SavedEntryRow } from './saved-entry-row';
 import { savedPlacesStrings } from './saved-places.i18n';
 
 const MIN_RADIUS_METERS = 900;
-const PREVIEW_CARD_HEIGHT = 130;
 
 type Props = { entries: SavedEntry[]; onOpen: (entry: SavedEntry) => void };
 
 export function SavedPlacesMap({ entries, onOpen }: Props): ReactNode {
   const t = useStrings(savedPlacesStrings);
-  const bottomInset = useBottomInset();
+  const bottomPadding = useBottomInset() + MAP_BOTTOM_MARGIN;
   const userMarkers = useUserMarkers();
   const [selectedId, setSelectedId] = useState<string>();
   const selectedEntry = entries.find((entry) => entry.id === selectedId);
 
   const pins = entries.flatMap(({ id, name, position, pinStyle }): MapMarker[] => {
     if (!position) return [];
-    const appearance = { kind: 'pin' as const, ...pinStyle, isSelected: id === selectedId };
+    const appearance = { kind: 'pin' as const, ...pinStyle };
     return [{ id, position, appearance, label: name, onPress: () => setSelectedId(id) }];
   });
   const points = pins.length > 0 ? pins.map((pin) => pin.position) : [CITY_CENTRE];
@@ -39,13 +39,14 @@ export function SavedPlacesMap({ entries, onOpen }: Props): ReactNode {
       <ClusteredMap
         label={t('map')}
         bounds={getBoundsOf(points, MIN_RADIUS_METERS)}
-        padding={{ bottom: bottomInset + PREVIEW_CARD_HEIGHT }}
+        padding={{ bottom: bottomPadding }}
         pins={pins}
+        selectedPinId={selectedId}
         markers={userMarkers}
         onPress={() => setSelectedId(undefined)}
       />
       {selectedEntry && (
-        <Box position="absolute" left={12} right={12} bottom={bottomInset + 12}>
+        <MapFooter bottom={bottomPadding}>
           <PreviewCard key={selectedEntry.id}>
             <SavedEntryRow
               entry={selectedEntry}
@@ -53,7 +54,7 @@ export function SavedPlacesMap({ entries, onOpen }: Props): ReactNode {
               onPress={() => onOpen(selectedEntry)}
             />
           </PreviewCard>
-        </Box>
+        </MapFooter>
       )}
     </Box>
   );

@@ -13,7 +13,6 @@ import { useMapCamera } from '@/features/map/use-map-camera';
 import { useMapLayers } from '@/features/map/use-map-layers';
 import { useStrings } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import type { MapViewport } from '@/services/map-view';
 import { Button } from '@/ui/button';
 import { MapFooter } from '@/ui/map/map-footer';
 import { PreviewCard } from '@/ui/map/preview-card';
@@ -25,8 +24,8 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>): ReactNode 
   const t = useStrings(mapStrings);
   const insets = useSafeAreaInsets();
   const layers = useMapLayers();
-  const camera = useMapCamera();
-  const [viewport, setViewport] = useState<MapViewport>();
+  const { bounds, revision, viewport, setViewport, showPoint, revealPoint, showUser } =
+    useMapCamera();
   const [selectedId, setSelectedId] = useState<string>();
   const [isListOpen, setIsListOpen] = useState(false);
   const [searchResult, setSearchResult] = useState<MapItem>();
@@ -35,10 +34,15 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>): ReactNode 
   const layerItems = [...layers.pinItems, ...layers.stationItems];
   const selectedItem = [...layerItems, searchResult].find((item) => item?.id === selectedId);
 
+  function selectMarker(item: MapItem): void {
+    setSelectedId(item.id);
+    revealPoint(item);
+  }
+
   function showItem(item: MapItem): void {
     setIsListOpen(false);
     setSelectedId(item.id);
-    camera.showPoint(item);
+    showPoint(item);
   }
 
   const latestResult = route.params?.searchResult;
@@ -62,12 +66,13 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>): ReactNode 
       <LayeredMap
         layers={layers}
         selectedItem={selectedItem}
-        bounds={camera.bounds}
-        cameraRevision={camera.revision}
+        bounds={bounds}
+        cameraRevision={revision}
         topPadding={insets.top + MAP_TOOLBAR_HEIGHT}
         viewport={viewport}
         onViewportChange={setViewport}
-        onSelect={setSelectedId}
+        onSelect={selectMarker}
+        onDeselect={actions.onClose}
       />
       <MapToolbar layers={layers} onSearch={() => navigation.push('MapSearch')} />
       <MapFooter bottom={0}>
@@ -82,7 +87,7 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>): ReactNode 
             style={FLOATING_SHADOW}
             onPress={() => setIsListOpen(true)}
           />
-          <LocateButton onPress={camera.showUser} />
+          <LocateButton onPress={showUser} />
         </Row>
         {selectedItem && (
           <PreviewCard key={selectedItem.id}>
@@ -92,7 +97,7 @@ export function MapScreen({ navigation, route }: ScreenProps<'Map'>): ReactNode 
       </MapFooter>
       {isListOpen && (
         <ItemListSheet
-          items={getItemsInView(layerItems, viewport?.bounds ?? camera.bounds)}
+          items={getItemsInView(layerItems, viewport?.bounds ?? bounds)}
           onSelect={showItem}
           onClose={() => setIsListOpen(false)}
         />

@@ -11,6 +11,7 @@ import {
   getVisibleGroups,
   spreadPins,
   type PinGroup,
+  type PinIndex,
 } from './pin-clusters';
 
 const clusterStrings = defineStrings('clusters', {
@@ -36,13 +37,17 @@ function toSelectedPin(pin: MapMarker): MapMarker {
     : pin;
 }
 
-export function ClusteredMap({ pins, selectedPinId, markers = [], ...props }: Props): ReactNode {
+function IndexedMap({
+  pins,
+  index,
+  selectedPinId,
+  markers = [],
+  ...props
+}: Props & { index: PinIndex }): ReactNode {
   const t = useStrings(clusterStrings);
   const [viewport, setViewport] = useState<MapViewport>();
   const [clusterZoom, setClusterZoom] = useState<{ cameraKey: string; bounds: Bounds }>();
   const [zoomCount, setZoomCount] = useState(0);
-  const separatePins = spreadPins(pins);
-  const index = createPinIndex(separatePins);
 
   // The zoom into a cluster holds until the owner moves the camera itself.
   const cameraKey = JSON.stringify([props.bounds, props.cameraRevision]);
@@ -63,7 +68,7 @@ export function ClusteredMap({ pins, selectedPinId, markers = [], ...props }: Pr
     };
   }
 
-  const selectedPins = separatePins.filter((pin) => pin.id === selectedPinId).map(toSelectedPin);
+  const selectedPins = pins.filter((pin) => pin.id === selectedPinId).map(toSelectedPin);
   const fixedMarkers = [...markers, ...selectedPins];
   const groups = viewport
     ? getVisibleGroups(index, viewport, MAX_MARKER_COUNT - fixedMarkers.length)
@@ -81,4 +86,11 @@ export function ClusteredMap({ pins, selectedPinId, markers = [], ...props }: Pr
       }}
     />
   );
+}
+
+/** Separate from IndexedMap, so that the compiler rebuilds the index only when `pins` changes. */
+export function ClusteredMap({ pins, ...props }: Props): ReactNode {
+  const separatePins = spreadPins(pins);
+  const index = createPinIndex(separatePins);
+  return <IndexedMap {...props} pins={separatePins} index={index} />;
 }

@@ -5,6 +5,9 @@ import { Box } from '../primitives';
 /** Google's terms require its logo, in the bottom left corner, to stay visible. */
 const LOGO_HEIGHT = 36;
 
+/** A bottom padding that fits a pin, and keeps the logo and the footer low. */
+export const MAP_BOTTOM_MARGIN = 16;
+
 type Props = {
   /** The map's `padding.bottom`. */
   bottom: number;

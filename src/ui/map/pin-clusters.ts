@@ -4,7 +4,7 @@ import { groupBy } from '@/lib/collections';
 import { getPointOnCircle, scaleBounds, type Point } from '@/lib/geo';
 import type { MapMarker, MapViewport } from '@/services/map-view';
 
-const CLUSTER_RADIUS_POINTS = 40;
+const CLUSTER_RADIUS_POINTS = 48;
 const MAX_CLUSTER_ZOOM = 17;
 const SPREAD_RADIUS_METERS = 10;
 /** Also mounts the pins just outside the viewport, and those beneath floating controls. */
