@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { getDistanceFromUser } from '@/features/content/content-distance';
 import { useContentSummaries } from '@/features/content/content-queries';
 import { ContentRow } from '@/features/content/content-row';
-import { getItemDistance } from '@/features/listings/listing-sections';
 import { useLocation } from '@/features/location/use-location';
 import { useStrings } from '@/i18n/i18n';
 import { useNow } from '@/lib/clock';
@@ -25,7 +25,7 @@ export function OpenVenuesSection({ onOpen }: { onOpen: (id: string) => void }):
         <ContentRow
           key={venue.id}
           item={venue}
-          distanceMeters={getItemDistance(venue, position)}
+          distanceMeters={getDistanceFromUser(venue, position)}
           onPress={() => onOpen(venue.id)}
         />
       ))}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { getDistanceFromUser } from '@/features/content/content-distance';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { LanguageTag, useLanguageLabel } from '@/features/content/language-tag';
 import { Poster } from '@/features/content/poster';
@@ -11,7 +12,6 @@ import { Touchable } from '@/ui/touchable';
 
 import { formatYears } from './eras';
 import { historyStrings } from './history.i18n';
-import { getDistanceFromUser } from './story-rules';
 
 const THUMBNAIL_SIZE = 76;
 

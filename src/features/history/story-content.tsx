@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ArticleHeader } from '@/features/content/article-header';
+import { getDistanceFromUser } from '@/features/content/content-distance';
 import { getDistrictName } from '@/features/content/content-labels';
 import { useContentSummaries } from '@/features/content/content-queries';
 import { ContentRow } from '@/features/content/content-row';
@@ -20,7 +21,7 @@ import { formatYears, getStoryEra } from './eras';
 import { eraStrings } from './eras.i18n';
 import { historyStrings } from './history.i18n';
 import { StoryCard } from './story-card';
-import { findAdjacentStories, getDistanceFromUser } from './story-rules';
+import { findAdjacentStories } from './story-rules';
 
 type Props = {
   story: ContentDetail;

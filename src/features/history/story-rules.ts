@@ -43,11 +43,6 @@ export function findAdjacentStories(
   return index === -1 ? {} : { previous: timeline[index - 1], next: timeline[index + 1] };
 }
 
-/** Undefined unless both the item and the user have a position. */
-export function getDistanceFromUser(item: ContentSummary, position?: Point): number | undefined {
-  return position && hasPosition(item) ? getDistanceMeters(position, item) : undefined;
-}
-
 export function findNearestStories(stories: ContentSummary[], position?: Point): ContentSummary[] {
   if (!position) return [];
   return stories

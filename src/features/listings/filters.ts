@@ -21,7 +21,7 @@ export function getItemType(item: ContentSummary): string {
   return item.subcategory ?? item.category;
 }
 
-export function isOpenAt(item: ContentSummary, instant: number): boolean {
+function isOpenAt(item: ContentSummary, instant: number): boolean {
   const { kind } = getOpeningState(item, instant);
   return kind === 'open' || kind === 'alwaysOpen';
 }

@@ -29,7 +29,10 @@ function ListingCard({ item, scheduleLine, width, onPress }: CardProps): ReactNo
         item.tags.includes('free') && getLabel('free'),
       ])}
       title={item.title}
-      details={[scheduleLine?.text, joinParts([getDistrictName(item.district), languageLabel])]}
+      details={[
+        scheduleLine?.text || item.teaser,
+        joinParts([getDistrictName(item.district), languageLabel]),
+      ]}
       onPress={onPress}
     />
   );

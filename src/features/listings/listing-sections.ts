@@ -1,7 +1,8 @@
+import { getDistanceFromUser } from '@/features/content/content-distance';
 import type { ContentSummary } from '@/features/content/content-summary';
 import type { ScheduleLine } from '@/features/content/schedule-line';
 import { uniqueBy } from '@/lib/collections';
-import { getDistanceMeters, hasPosition, type Point } from '@/lib/geo';
+import type { Point } from '@/lib/geo';
 
 export type ListingRow = {
   item: ContentSummary;
@@ -18,17 +19,10 @@ export type ListingSection = {
   rows: ListingRow[];
 };
 
-export function getItemDistance(
-  item: ContentSummary,
-  position: Point | undefined,
-): number | undefined {
-  return position && hasPosition(item) ? getDistanceMeters(position, item) : undefined;
-}
-
 /** Rows without a position come last. */
 export function sortByDistance(rows: ListingRow[], position: Point): ListingRow[] {
   const getDistance = ({ item }: ListingRow): number =>
-    getItemDistance(item, position) ?? Number.MAX_SAFE_INTEGER;
+    getDistanceFromUser(item, position) ?? Number.MAX_SAFE_INTEGER;
   return [...rows].sort((first, second) => getDistance(first) - getDistance(second));
 }
 

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
+import { getDistanceFromUser } from '@/features/content/content-distance';
 import { ContentRow } from '@/features/content/content-row';
 import { useFeedSync } from '@/features/content/use-feed-sync';
 import { useLocation } from '@/features/location/use-location';
@@ -12,12 +13,7 @@ import { SourceNote } from '@/ui/source-note';
 import { useBottomInset } from '@/ui/use-bottom-inset';
 
 import { ListingCarousel } from './listing-carousel';
-import {
-  getItemDistance,
-  sortByDistance,
-  type ListingRow,
-  type ListingSection,
-} from './listing-sections';
+import { sortByDistance, type ListingRow, type ListingSection } from './listing-sections';
 
 type Cell = { key: string } & (
   | { kind: 'heading'; title: string; subtitle?: string }
@@ -68,7 +64,7 @@ export function SectionList({ sections, isNearestFirst, header, onOpen }: Props)
       <ContentRow
         item={item}
         scheduleLine={scheduleLine}
-        distanceMeters={getItemDistance(item, position)}
+        distanceMeters={getDistanceFromUser(item, position)}
         trailing={<SaveButton target={item.id} name={item.title} />}
         onPress={() => onOpen(item.id)}
       />

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { getDistanceFromUser } from '@/features/content/content-distance';
 import { getDistrictName, useTaxonomyLabel } from '@/features/content/content-labels';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { LanguageTag } from '@/features/content/language-tag';
 import { useDescribeSchedule } from '@/features/content/schedule-line';
 import { getItemType } from '@/features/listings/filters';
-import { getItemDistance } from '@/features/listings/listing-sections';
 import { useLocation } from '@/features/location/use-location';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDistance, joinParts } from '@/lib/format';
@@ -19,7 +19,7 @@ export function PlaceHeading({ item }: { item: ContentSummary }): ReactNode {
   const language = useLanguage();
   const getLabel = useTaxonomyLabel();
   const { status, statusColor, text } = useDescribeSchedule()(item);
-  const distanceMeters = getItemDistance(item, useLocation().position);
+  const distanceMeters = getDistanceFromUser(item, useLocation().position);
   const distance =
     distanceMeters !== undefined &&
     t('away', { distance: formatDistance(distanceMeters, language) });
