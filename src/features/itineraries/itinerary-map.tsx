@@ -10,6 +10,8 @@ import { useTheme } from '@/ui/theme';
 
 import { itineraryStrings } from './itineraries.i18n';
 
+const MARKER_MARGIN = 22;
+
 type Props<Stop> = {
   /** At least one. */
   stops: Stop[];
@@ -42,6 +44,7 @@ export function ItineraryMap<Stop extends ItineraryStop>({
     <CityMap
       label={t('routeMap')}
       bounds={getBoundsOf(stops)}
+      padding={{ top: MARKER_MARGIN, bottom: MARKER_MARGIN }}
       lines={stops.length > 1 ? [route] : []}
       markers={[...userMarkers, ...stopMarkers]}
     />

@@ -38,8 +38,10 @@ export function UserItineraryCard({ itinerary, onPress }: Props): ReactNode {
     >
       <StopThumbnail image={stops.find((stop) => stop.image)?.image} size={THUMBNAIL_SIZE} />
       <Box flex={1} gap="xxs">
-        <Text variant="kicker">{summary}</Text>
         <Text variant="listHeadline">{name}</Text>
+        <Text variant="captionStrong" color="accent">
+          {summary}
+        </Text>
         {stops.length > 0 && (
           <Text variant="caption" numberOfLines={2}>
             {joinParts(stops.map((stop) => stop.name))}

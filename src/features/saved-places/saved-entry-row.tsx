@@ -37,14 +37,12 @@ export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
     );
   }
 
-  const whereabouts = joinParts([
-    entry.place.address,
-    distanceMeters !== undefined && formatDistance(distanceMeters, language),
-  ]);
+  const { address } = entry.place;
+  const distance = distanceMeters !== undefined && formatDistance(distanceMeters, language);
   return (
     <Row paddingLeft="l" paddingRight="xs">
       <Touchable
-        label={joinParts([entry.name, entry.categoryLabel, whereabouts], ', ')}
+        label={joinParts([entry.name, entry.categoryLabel, address, distance], ', ')}
         flex={1}
         flexDirection="row"
         alignItems="center"
@@ -58,7 +56,8 @@ export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
           <Text variant="bodyStrong" lineHeight={20}>
             {entry.name}
           </Text>
-          {whereabouts ? <Text variant="caption">{whereabouts}</Text> : null}
+          {address ? <Text variant="caption">{address}</Text> : null}
+          {distance ? <Text variant="caption">{distance}</Text> : null}
         </Box>
       </Touchable>
       {trailing}

@@ -36,7 +36,7 @@ import { useFeedback, useShare } from '@/ui/use-system-actions';
 
 import { itineraryScreenStrings } from './itinerary-screens.i18n';
 
-const MAP_HEIGHT_FRACTION = 0.24;
+const MAP_HEIGHT_FRACTION = 0.25;
 
 type Props = ScreenProps<'ItineraryEditor'>;
 type EditorProps = Pick<Props, 'navigation'> & { itinerary: UserItinerary };

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ContentRowsSkeleton } from '@/features/content/content-row';
 import { getContentRoute } from '@/features/content/open-content';
 import { PlaceCard } from '@/features/places/place-card';
+import { placesStrings } from '@/features/places/places.i18n';
 import { SaveButton } from '@/features/saved-places/save-button';
 import { useSavedEntries, type SavedEntry } from '@/features/saved-places/saved-entries';
 import { SavedEntryRow } from '@/features/saved-places/saved-entry-row';
@@ -13,7 +14,7 @@ import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { Chip, ChipRow } from '@/ui/chip';
-import { Box } from '@/ui/primitives';
+import { Box, Text } from '@/ui/primitives';
 import { ScreenHeader, ScreenScrollView } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { StateView } from '@/ui/state-view';
@@ -23,6 +24,7 @@ import { ViewToggle, type ViewMode } from '@/ui/view-toggle';
 export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): ReactNode {
   const t = useStrings(savedPlacesStrings);
   const tCommon = useStrings(commonStrings);
+  const tPlaces = useStrings(placesStrings);
   const bottomInset = useBottomInset();
   const entries = useSavedEntries();
   const [viewMode, setViewMode] = useState<ViewMode>('list');
@@ -30,8 +32,8 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): R
   const [openEntry, setOpenEntry] = useState<SavedEntry>();
   const closeSheet = (): void => setOpenEntry(undefined);
 
-  const categories = [...new Set(entries?.map((entry) => entry.categoryLabel))].sort((a, b) =>
-    a.localeCompare(b),
+  const categories = [...new Set(entries?.map((entry) => entry.categoryLabel))].sort(
+    (first, second) => first.localeCompare(second),
   );
   // Removing a category's last place also removes its chip, and with it the filter.
   const category = categories.find((label) => label === chosenCategory);
@@ -76,6 +78,13 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>): R
             onPress={() => showEntry(entry)}
           />
         )}
+        ListFooterComponent={
+          visibleEntries.some((entry) => entry.place) ? (
+            <Text variant="caption" padding="l">
+              {tPlaces('credit')}
+            </Text>
+          ) : null
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
