@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/i18n';
 import { uniqueBy } from '@/lib/collections';
 import { Icon } from '@/ui/icon';
-import { ListGroup, ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { Box } from '@/ui/primitives';
 import { SectionHeader } from '@/ui/section-header';
 import { useOpenLink } from '@/ui/use-system-actions';
@@ -25,20 +25,19 @@ export function SourceLinks({ item }: { item: ContentDetail }): ReactNode {
     (source) => source.url,
   );
   return (
-    <Box paddingHorizontal="l">
-      <SectionHeader title={t(sources.length > 1 ? 'sources' : 'source')} />
-      <ListGroup>
-        {sources.map(({ name, url }) => (
-          <ListRow
-            key={url}
-            role="link"
-            title={name}
-            subtitle={getHostName(url)}
-            trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
-            onPress={() => openLink(url)}
-          />
-        ))}
-      </ListGroup>
+    <Box>
+      <SectionHeader title={t(sources.length > 1 ? 'sources' : 'source')} paddingHorizontal="l" />
+
+      {sources.map(({ name, url }) => (
+        <ListRow
+          key={url}
+          role="link"
+          title={name}
+          subtitle={getHostName(url)}
+          trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
+          onPress={() => openLink(url)}
+        />
+      ))}
     </Box>
   );
 }

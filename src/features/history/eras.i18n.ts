@@ -32,7 +32,7 @@ export const eraStrings = defineStrings('eras', {
     en: 'Four sectors, two cities and, for 28 years, a wall between them.',
     de: 'Vier Sektoren, zwei Städte und 28 Jahre lang eine Mauer dazwischen.',
   },
-  reunification: { en: 'Reunification', de: 'Wiedervereinigung' },
+  reunification: { en: 'Reunification', de: 'Wende und Einheit' },
   reunification_short: { en: 'Reunification', de: 'Einheit' },
   reunification_intro: {
     en: 'The border opens overnight, and artists, clubs and cranes move into the gaps.',

@@ -2,7 +2,7 @@ import { defineStrings } from '@/i18n/i18n';
 
 export const historyStrings = defineStrings('history', {
   title: { en: 'History', de: 'Geschichte' },
-  subtitle: { en: 'Eight centuries in seven eras', de: 'Acht Jahrhunderte, sieben Epochen' },
+  subtitle: { en: 'Eight centuries in seven eras', de: '800 Jahre, sieben Epochen' },
   mapTitle: { en: 'History map', de: 'Karte der Geschichte' },
   openMap: { en: 'All stories on the map', de: 'Alle Geschichten auf der Karte' },
   openMapHint: {

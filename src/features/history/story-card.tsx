@@ -44,6 +44,7 @@ export function StoryCard({ story, isFeatured, prefix, onPress }: Props): ReactN
       {...CARD_PROPS}
       label={joinParts([story.title, kicker, caption, languageLabel], ', ')}
       flexGrow={1}
+      borderColor="border"
       flexDirection={isFeatured ? 'column' : 'row'}
       alignItems={isFeatured ? 'stretch' : 'center'}
       onPress={onPress}

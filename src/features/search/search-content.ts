@@ -1,22 +1,18 @@
 import type { CuratedItinerary } from '@/api/types';
 import type { ContentSummary } from '@/features/content/content-summary';
-import { normalizeText } from '@/lib/normalize-text';
 
 import { findCorrections } from './correct-spelling';
-import type { SearchDocument, SearchIndex } from './search-index';
+import { SEARCH_FIELDS, splitWords, type SearchField, type SearchIndex } from './search-index';
 
 /** Longer terms also match inside a word, so that "markt" finds "Flohmarkt". */
 const MIN_INFIX_LENGTH = 4;
 const MAX_TERM_COUNT = 8;
 
 const SCORES = {
-  titleWord: 10,
-  titlePrefix: 8,
-  titleInfix: 5,
-  summaryPrefix: 3,
-  summaryInfix: 2,
-  bodyPrefix: 1,
-};
+  word: { title: 10, summary: 4, body: 1 },
+  prefix: { title: 8, summary: 3, body: 1 },
+  infix: { title: 5, summary: 2, body: 1 },
+} satisfies Record<string, Record<SearchField, number>>;
 
 export type SearchResults = {
   items: ContentSummary[];
@@ -25,63 +21,77 @@ export type SearchResults = {
   isCorrected: boolean;
 };
 
-type Scorer = (document: SearchDocument<unknown>) => number;
+type WordMatch = { word: string; kind: keyof typeof SCORES };
 
-function createTermScorer(term: string): Scorer {
-  const [prefix, word] = [` ${term}`, ` ${term} `];
-  const matchesInfix = term.length >= MIN_INFIX_LENGTH;
-  return ({ title, summary, body }) => {
-    if (title.includes(prefix)) return title.includes(word) ? SCORES.titleWord : SCORES.titlePrefix;
-    if (matchesInfix && title.includes(term)) return SCORES.titleInfix;
-    if (summary.includes(prefix)) return SCORES.summaryPrefix;
-    if (matchesInfix && summary.includes(term)) return SCORES.summaryInfix;
-    return body.includes(prefix) ? SCORES.bodyPrefix : 0;
-  };
+function findWordMatches(term: string, vocabulary: string[]): WordMatch[] {
+  return vocabulary
+    .filter((word) =>
+      term.length < MIN_INFIX_LENGTH ? word.startsWith(term) : word.includes(term),
+    )
+    .map((word) => {
+      if (word === term) return { word, kind: 'word' };
+      return { word, kind: word.startsWith(term) ? 'prefix' : 'infix' };
+    });
 }
 
-function createCorrectionScorer(term: string, vocabulary: string[]): Scorer {
-  const scorers = findCorrections(term, vocabulary).map(createTermScorer);
-  return (document) => scorers.reduce((best, getScore) => Math.max(best, getScore(document)), 0);
+/** Each document's best score among `matches`, by document index; 0 if it has none of them. */
+function scoreDocuments(index: SearchIndex, matches: WordMatch[]): Uint8Array {
+  const scores = new Uint8Array(index.endTimes.length);
+  for (const { word, kind } of matches) {
+    const postings = index.postingsByWord.get(word);
+    SEARCH_FIELDS.forEach((field) => {
+      const score = SCORES[kind][field];
+      postings?.[field]?.forEach((documentIndex) => {
+        if (score > (scores[documentIndex] ?? 0)) scores[documentIndex] = score;
+      });
+    });
+  }
+  return scores;
 }
 
-/** The unexpired documents that every scorer matches, best first. Ties keep the index order. */
-function rankDocuments<Value>(
-  documents: SearchDocument<Value>[],
-  scorers: Scorer[],
-  now: number,
-): Value[] {
+/** A document must match every term. */
+function addScores(totals: Uint8Array, scores: Uint8Array): Uint8Array {
+  return totals.map((total, documentIndex) => {
+    const score = scores[documentIndex];
+    return total && score ? total + score : 0;
+  });
+}
+
+/** The values that have a score, best first. A bucket sort, so ties keep their order. */
+function rankValues<Value>(values: Value[], scores: Uint8Array): Value[] {
   const valuesByScore: Value[][] = [];
-  for (const document of documents) {
-    const score = document.endTime > now ? getTotalScore(document, scorers) : 0;
-    if (score > 0) (valuesByScore[score] ??= []).push(document.value);
-  }
+  values.forEach((value, valueIndex) => {
+    const score = scores[valueIndex];
+    if (score) (valuesByScore[score] ??= []).push(value);
+  });
   return valuesByScore.reverse().flat();
-}
-
-function getTotalScore(document: SearchDocument<unknown>, scorers: Scorer[]): number {
-  let totalScore = 0;
-  for (const getScore of scorers) {
-    const score = getScore(document);
-    if (score === 0) return 0;
-    totalScore += score;
-  }
-  return totalScore;
 }
 
 /** A query without letters or digits has no results. */
 export function searchContent(index: SearchIndex, query: string, now: number): SearchResults {
-  const terms = normalizeText(query).split(' ').filter(Boolean).slice(0, MAX_TERM_COUNT);
-  const scorers: Scorer[] = [];
+  const terms = splitWords(query).slice(0, MAX_TERM_COUNT);
+  if (terms.length === 0) return { items: [], itineraries: [], isCorrected: false };
+
   let isCorrected = false;
-  for (const term of terms) {
-    const scorer = createTermScorer(term);
-    const isKnown = index.items.some(scorer) || index.itineraries.some(scorer);
-    scorers.push(isKnown ? scorer : createCorrectionScorer(term, index.vocabulary));
-    isCorrected ||= !isKnown;
-  }
+  const termScores = terms.map((term) => {
+    const matches = findWordMatches(term, index.vocabulary);
+    if (matches.length > 0) return scoreDocuments(index, matches);
+    isCorrected = true;
+    const corrections = findCorrections(term, index.vocabulary);
+    return scoreDocuments(
+      index,
+      corrections.flatMap((correction) => findWordMatches(correction, index.vocabulary)),
+    );
+  });
+  const scores = termScores
+    .reduce(addScores)
+    .map((score, documentIndex) =>
+      score && (index.endTimes[documentIndex] ?? 0) > now ? score : 0,
+    );
+
   return {
-    items: rankDocuments(index.items, scorers, now),
-    itineraries: rankDocuments(index.itineraries, scorers, now),
+    items: rankValues(index.items, scores),
+    itineraries: rankValues(index.itineraries, scores.subarray(index.items.length)),
     isCorrected,
   };
 }

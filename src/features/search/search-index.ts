@@ -7,15 +7,23 @@ import { normalizeText } from '@/lib/normalize-text';
 
 import type { SearchableItem } from './search-store';
 
-/** Normalised text with a space on both sides of every word, so that " term" matches a prefix. */
-type SearchFields = { title: string; summary: string; body: string };
+export const SEARCH_FIELDS = ['title', 'summary', 'body'] as const;
 
-export type SearchDocument<Value> = SearchFields & { value: Value; endTime: number };
+export type SearchField = (typeof SEARCH_FIELDS)[number];
 
+type SearchDocument = Record<SearchField, (string | undefined)[]>;
+
+/** For each field, the indices of the documents that contain a word there. */
+type Postings = Partial<Record<SearchField, number[]>>;
+
+/** An inverted index. The documents are numbered through `items`, then `itineraries`. */
 export type SearchIndex = {
-  items: SearchDocument<ContentSummary>[];
-  itineraries: SearchDocument<CuratedItinerary>[];
-  /** The distinct words of all documents, for spelling correction. */
+  items: ContentSummary[];
+  itineraries: CuratedItinerary[];
+  /** When each document expires, in epoch milliseconds. */
+  endTimes: number[];
+  postingsByWord: Map<string, Postings>;
+  /** The keys of `postingsByWord`. */
   vocabulary: string[];
 };
 
@@ -27,16 +35,12 @@ type IndexSource = {
   getLabel: (value: string) => string;
 };
 
-function toField(parts: (string | undefined)[]): string {
-  return ` ${normalizeText(joinParts(parts, ' '))} `;
+export function splitWords(text: string): string[] {
+  const normalizedText = normalizeText(text);
+  return normalizedText ? normalizedText.split(' ') : [];
 }
 
-function collectVocabulary(documents: SearchFields[]): string[] {
-  const text = documents.map(({ title, summary, body }) => title + summary + body).join('');
-  return [...new Set(text.split(' '))];
-}
-
-export function createSearchIndex(source: IndexSource): SearchIndex {
+function createDocuments(source: IndexSource): SearchDocument[] {
   const labels = new Map<string, string>();
   function getCachedLabel(value: string): string {
     const label = labels.get(value) ?? source.getLabel(value);
@@ -44,26 +48,48 @@ export function createSearchIndex(source: IndexSource): SearchIndex {
     return label;
   }
 
-  const items = source.items.map(({ item, body }) => ({
-    value: item,
-    endTime: getEndTime(item),
-    title: toField([item.title]),
-    summary: toField([
+  const itemDocuments = source.items.map(({ item, body }) => ({
+    title: [item.title],
+    summary: [
       item.teaser,
       item.address,
       item.district && DISTRICT_NAMES[item.district],
       item.year?.toString(),
       item.subcategory && getCachedLabel(item.subcategory),
       ...[item.category, ...item.tags].map(getCachedLabel),
-    ]),
-    body: toField([body]),
+    ],
+    body: [body],
   }));
-  const itineraries = source.itineraries.map((itinerary) => ({
-    value: itinerary,
-    endTime: Infinity,
-    title: toField([itinerary.title[source.language]]),
-    summary: toField([itinerary.teaser, getCachedLabel(itinerary.theme)]),
-    body: toField(itinerary.stops.map((stop) => stop.name)),
+  const itineraryDocuments = source.itineraries.map((itinerary) => ({
+    title: [itinerary.title[source.language]],
+    summary: [itinerary.teaser, getCachedLabel(itinerary.theme)],
+    body: itinerary.stops.map((stop) => stop.name),
   }));
-  return { items, itineraries, vocabulary: collectVocabulary([...items, ...itineraries]) };
+  return [...itemDocuments, ...itineraryDocuments];
+}
+
+function invertDocuments(documents: SearchDocument[]): Map<string, Postings> {
+  const postingsByWord = new Map<string, Postings>();
+  documents.forEach((document, documentIndex) => {
+    for (const field of SEARCH_FIELDS) {
+      for (const word of splitWords(joinParts(document[field], ' '))) {
+        const postings = postingsByWord.get(word);
+        if (postings) (postings[field] ??= []).push(documentIndex);
+        else postingsByWord.set(word, { [field]: [documentIndex] });
+      }
+    }
+  });
+  return postingsByWord;
+}
+
+export function createSearchIndex(source: IndexSource): SearchIndex {
+  const items = source.items.map(({ item }) => item);
+  const postingsByWord = invertDocuments(createDocuments(source));
+  return {
+    items,
+    itineraries: source.itineraries,
+    endTimes: [...items.map(getEndTime), ...source.itineraries.map(() => Infinity)],
+    postingsByWord,
+    vocabulary: [...postingsByWord.keys()],
+  };
 }
