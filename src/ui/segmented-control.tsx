@@ -44,7 +44,7 @@ export function SegmentedControl<Value>({
             borderRadius="control"
             borderWidth={3}
             borderColor="surfaceMuted"
-            backgroundColor={isSelected ? 'surface' : 'surfaceMuted'}
+            backgroundColor={isSelected ? 'selectedSegment' : 'surfaceMuted'}
             onPress={() => onChange(segment.value)}
           >
             {segment.icon ? (

@@ -10,6 +10,8 @@ import { Text } from '@/ui/primitives';
 import { getCountdownMinutes } from './departure-rules';
 import { departureStrings } from './departures.i18n';
 
+const LINE_BREAK_OPPORTUNITY = '\u200B';
+
 type DirectionProps = { departure: Departure; variant?: 'bodyStrong' };
 
 export function DirectionText({ departure, variant }: DirectionProps): ReactNode {
@@ -20,7 +22,7 @@ export function DirectionText({ departure, variant }: DirectionProps): ReactNode
       color={departure.cancelled ? 'textMuted' : 'text'}
       textDecorationLine={departure.cancelled ? 'line-through' : 'none'}
     >
-      {formatDirection(departure)}
+      {formatDirection(departure).replaceAll('/', `/${LINE_BREAK_OPPORTUNITY}`)}
     </Text>
   );
 }

@@ -19,6 +19,7 @@ import { Tag } from '@/ui/tag';
 import { Touchable } from '@/ui/touchable';
 
 import { Countdown, DirectionText } from './departure-parts';
+import { getNeighbouringStopName } from './departure-rules';
 import { departureStrings } from './departures.i18n';
 import { useDepartureLabel } from './use-departure-label';
 
@@ -68,18 +69,21 @@ function TimeLine({ departure }: { departure: Departure }): ReactNode {
 
 type Props = {
   departure: Departure;
+  stationName: string;
   isTooSoon: boolean;
   onOpenLine: () => void;
   onOpenTrip: () => void;
 };
 
-export function DepartureRow({ departure, isTooSoon, onOpenLine, onOpenTrip }: Props): ReactNode {
+export function DepartureRow(props: Props): ReactNode {
+  const { departure, stationName, isTooSoon, onOpenLine, onOpenTrip } = props;
   const t = useStrings(departureStrings);
   const tLine = useStrings(lineStrings);
   const tLive = useStrings(liveDataStrings);
   const platform = useFormatPlatform()(departure);
   const summary = useDepartureLabel(departure);
-  const stop = departure.stopName && t('fromStop', { stop: departure.stopName });
+  const stopName = getNeighbouringStopName(departure, stationName);
+  const stop = stopName && t('fromStop', { stop: stopName });
   const occupancy = departure.occupancy && t(departure.occupancy);
 
   return (

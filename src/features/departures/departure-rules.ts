@@ -48,3 +48,11 @@ export function isTooSoonToWalk(
     return false;
   return getCountdownMinutes(departure, now) < getWalkingMinutes(distanceMeters);
 }
+
+/** "Grunerstr." for "Alexanderplatz/Grunerstr." on the board of Alexanderplatz. */
+export function getNeighbouringStopName(
+  { stopName }: Departure,
+  stationName: string,
+): string | undefined {
+  return stopName === stationName ? undefined : stopName?.replace(`${stationName}/`, '');
+}

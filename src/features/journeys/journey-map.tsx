@@ -5,7 +5,7 @@ import { createRouteLines } from '@/features/lines/route-lines';
 import { useUserMarkers } from '@/features/location/use-user-markers';
 import { useStrings } from '@/i18n/i18n';
 import { uniqueBy } from '@/lib/collections';
-import { getBoundsCentre, getBoundsOf, toPoints } from '@/lib/geo';
+import { getBoundsOf, getDistanceMeters, toPoints, type Point } from '@/lib/geo';
 import type { MapLine, MapMarker, MapPadding } from '@/services/map-view';
 import { CityMap } from '@/ui/map/city-map';
 import { useTheme } from '@/ui/theme';
@@ -15,6 +15,7 @@ import { getLegEnd, getRides } from './journey-rules';
 import { journeyStrings } from './journeys.i18n';
 
 const DASHED_WIDTH = 3;
+const CAPTION_REACH_METERS = 1200;
 
 function createLegLines(leg: Leg, index: number, walkColor: string): MapLine[] {
   const { polyline, lineColor } = leg;
@@ -22,6 +23,17 @@ function createLegLines(leg: Leg, index: number, walkColor: string): MapLine[] {
   return lineColor && leg.hasGeometry && !leg.walking
     ? createRouteLines(id, polyline, lineColor)
     : [{ id, polyline, color: lineColor ?? walkColor, width: DASHED_WIDTH, isDashed: true }];
+}
+
+/** The side away from the route's start or destination if that is close, else away from the route. */
+function getCaptionSide(station: Point, routePoints: Point[]): 'above' | 'below' {
+  const isClose = (point: Point): boolean =>
+    getDistanceMeters(point, station) < CAPTION_REACH_METERS;
+  const hasCloseEnd = (point: Point): boolean => isClose(point) && point.lat !== station.lat;
+  const closeEnds = [...routePoints.slice(0, 1), ...routePoints.slice(-1)].filter(hasCloseEnd);
+  const obstacles = closeEnds.length > 0 ? closeEnds : routePoints.filter(isClose);
+  const latOffset = obstacles.reduce((sum, point) => sum + point.lat - station.lat, 0);
+  return latOffset > 0 ? 'below' : 'above';
 }
 
 type Props = {
@@ -44,13 +56,12 @@ export function JourneyMap({
 
   const routePoints = journey.legs.flatMap((leg) => toPoints(leg.polyline));
   const routeBounds = getBoundsOf(routePoints);
-  const centre = getBoundsCentre(routeBounds);
+
   const rideEnds = getRides(journey).flatMap((ride) => [
     getLegEnd(ride, 'origin'),
     getLegEnd(ride, 'destination'),
   ]);
 
-  // A caption points away from the centre, where the route is least likely to be.
   const stationMarkers = uniqueBy(rideEnds, (end) => end.name).map((end): MapMarker => ({
     id: `station ${end.name}`,
     position: end,
@@ -58,7 +69,7 @@ export function JourneyMap({
     appearance: {
       kind: 'station',
       caption: end.name,
-      captionSide: end.lat > centre.lat ? 'above' : 'below',
+      captionSide: getCaptionSide(end, routePoints),
     },
   }));
   const endMarkers: MapMarker[] = [

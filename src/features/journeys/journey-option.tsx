@@ -44,7 +44,7 @@ export function JourneyOption({
   const hasReplacementBus = rides.some((ride) => ride.replacedProduct);
   const captionParts = [
     formatChanges(journey, t),
-    firstStop,
+    delays.length === 0 && firstStop,
     hasReplacementBus && tLine('replacementBus'),
   ];
   const spokenParts = [

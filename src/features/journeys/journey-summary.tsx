@@ -25,7 +25,7 @@ export function JourneySummary({ plan: { journey, stepFree } }: { plan: JourneyP
     formatDuration(getMinutesBetween(journey.departure, journey.arrival), language),
     formatChanges(journey, t),
     stepFree && t('stepFree'),
-    journey.fare && `${t('fare')} ${formatEuros(journey.fare.euroCents, language)}`,
+    journey.fare && formatEuros(journey.fare.euroCents, language),
   ];
   return (
     <Box accessible gap="xxs">

@@ -25,7 +25,6 @@ export const journeyStrings = defineStrings('journeys', {
   showLeg: { en: 'Show on the map: {{leg}}', de: 'Auf der Karte zeigen: {{leg}}' },
   showWholeRoute: { en: 'Show the whole route', de: 'Ganze Route zeigen' },
   routeMap: { en: 'Map of the journey', de: 'Karte der Verbindung' },
-  fare: { en: 'Fare', de: 'Fahrpreis' },
   tight: { en: 'Tight change at {{stop}}', de: 'Knapper Umstieg: {{stop}}' },
   missed: { en: 'Connection missed at {{stop}}', de: 'Anschluss nicht erreichbar: {{stop}}' },
   cancelled: { en: '{{line}} from {{stop}} is cancelled', de: '{{line}} ab {{stop}} fällt aus' },

@@ -20,6 +20,8 @@ export const lineStrings = defineStrings('lines', {
     de: 'Für diese Linie sind keine Störungen gemeldet.',
   },
   stops: { en: 'Stops', de: 'Halte' },
+  showEarlier_one: { en: 'Show 1 earlier stop', de: '1 früheren Halt zeigen' },
+  showEarlier_other: { en: 'Show {{count}} earlier stops', de: '{{count}} frühere Halte zeigen' },
   yourStop: { en: 'Your stop', de: 'Dein Halt' },
   passed: { en: 'passed', de: 'bereits passiert' },
   routeMap: { en: 'Map of the route', de: 'Karte der Strecke' },

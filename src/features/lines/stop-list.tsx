@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { StopLocation, Stopover } from '@/api/types';
 import { getDelay, useFormatDelay } from '@/features/live-data/delay';
@@ -7,6 +7,7 @@ import { useStrings } from '@/i18n/i18n';
 import { formatClock, toEpochMs } from '@/lib/berlin-time';
 import { useNow } from '@/lib/clock';
 import { joinParts } from '@/lib/format';
+import { Button } from '@/ui/button';
 import { Box, Card, Row, Text } from '@/ui/primitives';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Tag } from '@/ui/tag';
@@ -16,6 +17,14 @@ import { lineStrings } from './lines.i18n';
 
 /** A station of a line, with times if it is a call of one vehicle. */
 type ListedStop = StopLocation & Partial<Stopover>;
+
+/** Of the stops that the vehicle has passed, only the last few are shown at first. */
+const VISIBLE_PASSED_COUNT = 2;
+
+function hasPassed(stop: ListedStop, now: number): boolean {
+  const when = stop.when ?? stop.plannedWhen;
+  return when !== undefined && toEpochMs(when) < now;
+}
 
 type TrackProps = {
   color: string;
@@ -51,7 +60,7 @@ function StopRow({ stop, onPress, ...track }: StopRowProps): ReactNode {
   const now = useNow();
 
   const when = stop.when ?? stop.plannedWhen;
-  const isPassed = when !== undefined && toEpochMs(when) < now;
+  const isPassed = hasPassed(stop, now);
   const delay = isPassed || stop.cancelled ? undefined : getDelay(stop.delaySeconds);
   const color = isPassed || stop.cancelled ? 'textMuted' : 'text';
   const textDecorationLine = stop.cancelled ? 'line-through' : 'none';
@@ -126,19 +135,40 @@ type Props = {
 };
 
 export function StopList({ stops, color, boardingIndex, onOpenStation }: Props): ReactNode {
+  const t = useStrings(lineStrings);
+  const now = useNow();
+  const [hiddenCount, setHiddenCount] = useState(() => {
+    const firstRelevantIndex = stops.findIndex(
+      (stop, index) => index === boardingIndex || !hasPassed(stop, now),
+    );
+    return Math.max(0, firstRelevantIndex - VISIBLE_PASSED_COUNT);
+  });
+
   return (
     <Card paddingVertical="xs">
-      {stops.map((stop, index) => (
-        <StopRow
-          key={index}
-          stop={stop}
-          color={color}
-          isFirst={index === 0}
-          isLast={index === stops.length - 1}
-          isBoarding={index === boardingIndex}
-          onPress={() => onOpenStation(stop)}
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          size="small"
+          icon="chevron-up"
+          label={t('showEarlier', { count: hiddenCount })}
+          onPress={() => setHiddenCount(0)}
         />
-      ))}
+      )}
+      {stops.map(
+        (stop, index) =>
+          index >= hiddenCount && (
+            <StopRow
+              key={index}
+              stop={stop}
+              color={color}
+              isFirst={index === 0}
+              isLast={index === stops.length - 1}
+              isBoarding={index === boardingIndex}
+              onPress={() => onOpenStation(stop)}
+            />
+          ),
+      )}
     </Card>
   );
 }

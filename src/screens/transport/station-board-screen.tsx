@@ -106,6 +106,7 @@ export function StationBoardScreen({ navigation, route }: ScreenProps<'StationBo
             renderItem={({ item }) => (
               <DepartureRow
                 departure={item}
+                stationName={station.name}
                 isTooSoon={isTooSoonToWalk(item, distanceMeters, now)}
                 onOpenLine={() => navigation.push('LineInfo', { line: getVehicleLine(item) })}
                 onOpenTrip={() => openTrip(item)}
