@@ -1,43 +1,5 @@
-import { Hono } from 'hono';
-import { cors } from 'hono/cors';
-import { pino } from 'pino';
-
-import { createApp, type Dependencies } from '../src/app.ts';
 import { runCommand } from '../src/cli/run-command.ts';
-import { loadConfig, loadDatabaseUrl } from '../src/config.ts';
-import { connectDatabase } from '../src/db/client.ts';
-import { runServer } from '../src/server.ts';
-import { createSimulatorFetch } from './simulator/simulator.ts';
+import { loadDatabaseUrl } from '../src/config.ts';
+import { runDevServer } from './dev-server.ts';
 
-const SIMULATOR_DEFAULTS = { VBB_QUOTA_MULTIPLIER: '1000000', RATE_LIMIT_PER_MINUTE: '1000000' };
-
-/** The browser preview runs on another port of this computer. */
-const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
-
-await runCommand(async () => {
-  const isSimulated = !process.env.VBB_ACCESS_ID;
-  const config = loadConfig({
-    ...(isSimulated && SIMULATOR_DEFAULTS),
-    ...process.env,
-    VBB_ACCESS_ID: process.env.VBB_ACCESS_ID || 'simulator',
-    DATABASE_URL: loadDatabaseUrl(process.env),
-  });
-  const dependencies: Dependencies = {
-    config,
-    database: connectDatabase(config.DATABASE_URL),
-    logger: pino({ level: config.LOG_LEVEL, base: undefined }),
-    transportSource: isSimulated
-      ? { sourceName: 'Demo timetable', fetch: createSimulatorFetch() }
-      : { sourceName: 'VBB', fetch },
-  };
-
-  const app = new Hono()
-    .use(
-      cors({
-        origin: (origin) => (PREVIEW_ORIGIN.test(origin) ? origin : undefined),
-        exposeHeaders: ['Retry-After'],
-      }),
-    )
-    .mount('/', createApp(dependencies).fetch, { replaceRequest: false });
-  await runServer(app.fetch, dependencies);
-});
+await runCommand(() => runDevServer(loadDatabaseUrl(process.env)));
