@@ -66,6 +66,8 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
+      // By default the sheet below would close, and unmount a sheet that was opened from it.
+      stackBehavior="push"
       // An unmounted sheet still animates out; by then its owner may have opened another one.
       onDismiss={() => isMounted.current && onClose()}
     >

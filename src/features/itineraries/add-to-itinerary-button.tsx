@@ -31,9 +31,9 @@ export function AddToItineraryButton({
   const itineraries = useItineraries();
   const addStop = useAddStop();
   const createItinerary = useCreateItinerary();
-  const [openSheet, setOpenSheet] = useState<'choose' | 'create'>();
+  const [step, setStep] = useState<'choose' | 'create'>();
   const [name, setName] = useState('');
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const closeSheet = (): void => setStep(undefined);
 
   function confirmAddition(itinerary: UserItinerary | undefined): void {
     if (!itinerary) return;
@@ -53,45 +53,49 @@ export function AddToItineraryButton({
         icon="playlist-plus"
         color={variant === 'plain' ? 'textMuted' : 'text'}
         variant={variant}
-        onPress={() => setOpenSheet('choose')}
+        onPress={() => setStep('choose')}
       />
-      {openSheet === 'choose' && (
-        <Sheet title={t('addToItinerary')} onClose={closeSheet}>
-          <ListRow
-            title={t('newItinerary')}
-            icon="plus"
-            color="accent"
-            onPress={() => setOpenSheet('create')}
-          />
-          {itineraries?.map(({ id, name: itineraryName, stops }) => (
-            <ListRow
-              key={id}
-              title={itineraryName}
-              subtitle={joinParts([
-                t('stopCount', { count: stops.length }),
-                hasStopAt(stops, stop) && t('alreadyIncluded'),
-              ])}
-              icon="map-marker-path"
-              trailing={<Icon name="plus-circle-outline" color="accent" />}
-              disabled={addStop.isPending}
-              onPress={() =>
-                addStop.mutate({ itineraryId: id, stop }, { onSuccess: confirmAddition })
+      {step && (
+        <Sheet
+          title={t(step === 'choose' ? 'addToItinerary' : 'newItinerary')}
+          onClose={closeSheet}
+        >
+          {step === 'choose' ? (
+            <>
+              <ListRow
+                title={t('newItinerary')}
+                icon="plus"
+                color="accent"
+                onPress={() => setStep('create')}
+              />
+              {itineraries?.map(({ id, name: itineraryName, stops }) => (
+                <ListRow
+                  key={id}
+                  title={itineraryName}
+                  subtitle={joinParts([
+                    t('stopCount', { count: stops.length }),
+                    hasStopAt(stops, stop) && t('alreadyIncluded'),
+                  ])}
+                  icon="map-marker-path"
+                  trailing={<Icon name="plus-circle-outline" color="accent" />}
+                  disabled={addStop.isPending}
+                  onPress={() =>
+                    addStop.mutate({ itineraryId: id, stop }, { onSuccess: confirmAddition })
+                  }
+                />
+              ))}
+            </>
+          ) : (
+            <NameForm
+              name={name}
+              submitLabel={t('create')}
+              isSubmitting={createItinerary.isPending}
+              onChangeName={setName}
+              onSubmit={() =>
+                createItinerary.mutate({ name, stops: [stop] }, { onSuccess: confirmAddition })
               }
             />
-          ))}
-        </Sheet>
-      )}
-      {openSheet === 'create' && (
-        <Sheet title={t('newItinerary')} onClose={closeSheet}>
-          <NameForm
-            name={name}
-            submitLabel={t('create')}
-            isSubmitting={createItinerary.isPending}
-            onChangeName={setName}
-            onSubmit={() =>
-              createItinerary.mutate({ name, stops: [stop] }, { onSuccess: confirmAddition })
-            }
-          />
+          )}
         </Sheet>
       )}
     </>

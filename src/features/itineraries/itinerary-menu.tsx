@@ -43,7 +43,7 @@ export function ItineraryMenu({ name, onRename, onShare, onDelete, onClose }: Pr
       onClose();
     };
     return (
-      <Sheet key="rename" title={t('rename')} onClose={closeForm}>
+      <Sheet title={t('rename')} onClose={closeForm}>
         <NameForm
           name={draftName}
           submitLabel={tCommon('done')}
@@ -55,7 +55,7 @@ export function ItineraryMenu({ name, onRename, onShare, onDelete, onClose }: Pr
   }
 
   return (
-    <Sheet key="options" title={name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
       <ListRow
         title={t('rename')}
         icon="pencil-outline"

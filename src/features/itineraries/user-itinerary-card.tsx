@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDay, joinParts } from '@/lib/format';
-import { Icon } from '@/ui/icon';
 import { Box, CARD_PROPS, Text } from '@/ui/primitives';
 import { Touchable } from '@/ui/touchable';
 
@@ -10,7 +9,7 @@ import { itineraryStrings } from './itineraries.i18n';
 import type { UserItinerary } from './itinerary';
 import { StopThumbnail } from './stop-thumbnail';
 
-const THUMBNAIL_SIZE = 84;
+const THUMBNAIL_SIZE = 72;
 
 type Props = { itinerary: UserItinerary; onPress: () => void };
 
@@ -48,7 +47,6 @@ export function UserItineraryCard({ itinerary, onPress }: Props): ReactNode {
           </Text>
         )}
       </Box>
-      <Icon name="chevron-right" size={20} color="textMuted" />
     </Touchable>
   );
 }
