@@ -22,6 +22,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+// On Android, importing the picker requires its native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 jest.mock('react-native-maps', () => jest.requireActual('./react-native-maps-mock'));
