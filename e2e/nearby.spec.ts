@@ -36,11 +36,12 @@ test.describe('in Hamburg', () => {
     app,
     page,
   }) => {
-    const request = page.waitForRequest(/\/places\?/);
-
     await app.open('Nearby');
-
     await expect(app.getText('You are outside Berlin.')).toBeVisible();
+
+    const request = page.waitForRequest(/category=cafe/);
+    await page.getByRole('radio', { name: 'Café' }).click();
+
     expect((await request).url()).toContain(CITY_CENTRE_QUERY);
   });
 });

@@ -17,10 +17,9 @@ test('Map', async ({ app, page }) => {
   await app.capture('map-place');
 });
 
-test('Map search', async ({ app, page }) => {
+test('Map stop search', async ({ app, page }) => {
   await app.open('Map');
-  const searchButton = app.getButton('Search the map', 'Karte durchsuchen');
-  await searchButton.click();
+  await app.getButton('Search the map', 'Karte durchsuchen').click();
   await app.capture('map-search-start');
 
   await page.getByRole('searchbox').fill('Alexanderplatz');
@@ -31,8 +30,11 @@ test('Map search', async ({ app, page }) => {
   await stop.click();
   await expect(app.getButton('Departures', 'Abfahrten')).toBeVisible();
   await app.capture('map-station');
+});
 
-  await searchButton.click();
+test('Map address search', async ({ app, page }) => {
+  await app.open('Map');
+  await app.getButton('Search the map', 'Karte durchsuchen').click();
   await page.getByRole('searchbox').fill('qqqqq');
   await app.capture('map-search-empty');
 

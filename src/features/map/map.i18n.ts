@@ -9,7 +9,7 @@ export const mapStrings = defineStrings('map', {
     en: 'Find sights, events, stops, streets and addresses, and see them on the map.',
     de: 'Finde Sehenswertes, Events, Haltestellen, Straßen und Adressen auf der Karte.',
   },
-  searchNearby: { en: 'Cafés, ATMs and more', de: 'Cafés, Apotheken und mehr' },
+  searchNearby: { en: 'See what is nearby', de: 'In der Nähe suchen' },
   guideResults: { en: 'In the guide', de: 'Im Guide' },
   remoteResults: { en: 'Stops and addresses', de: 'Haltestellen und Adressen' },
 
