@@ -14,7 +14,9 @@ type CacheOptions = {
   isCacheableError?: (error: unknown) => boolean;
 };
 
-export type ResponseCache<Value> = {
+type ResponseCache<Value> = {
+  /** Undefined if `key` is not cached or its load fails. */
+  find: (key: string) => Promise<Value | undefined>;
   /** Concurrent calls with one `key` share one `load`. The TTL starts when `load` is called. */
   getOrLoad: (key: string, load: () => Promise<Value>) => Promise<Value>;
 };
@@ -34,6 +36,8 @@ export function createResponseCache<Value>({
   });
 
   return {
+    find: async (key) => entries.get(key)?.catch(() => undefined),
+
     getOrLoad(key, load) {
       const cachedEntry = entries.get(key);
       if (cachedEntry) return cachedEntry;

@@ -129,7 +129,7 @@ describe('station cards', () => {
     await sendRequests(app, CARD_PATH, 7);
 
     const responses = await Promise.all(
-      [CARD_PATH, BOARD_PATH, BOARD_PATH].map((path) => app.getJson(path)),
+      [CARD_PATH, BOARD_PATH, `${BOARD_PATH}?lang=en`].map((path) => app.getJson(path)),
     );
 
     expect([responses.map(({ status }) => status), app.vbbUrls.length]).toEqual([

@@ -19,9 +19,15 @@ type CachedBoard = {
 };
 
 type BoardService = {
+  /** Accepts unvalidated values: only valid ones can have a cache entry. */
+  findCachedBoard: (stopId: string, language: string) => Promise<CompressedJson<Board> | undefined>;
   getBoard: (stopId: string, language: Language) => Promise<CompressedJson<Board>>;
   getCard: (stopId: string, language: Language, limit: number) => Promise<CompressedJson<Board>>;
 };
+
+function getCacheKey(stopId: string, language: string): string {
+  return `${stopId} ${language}`;
+}
 
 function createCard(fullBoard: CompressedJson<Board>, limit: number): CompressedJson<Board> {
   const board = decompressJson(fullBoard);
@@ -33,12 +39,12 @@ export function createBoardService(context: TransportContext): BoardService {
     isCacheableError: (error) => !(error instanceof ReservedQuotaError),
   });
 
-  function getCachedBoard(
+  function getOrLoadBoard(
     stopId: string,
     language: Language,
     quotaPercent?: number,
   ): Promise<CachedBoard> {
-    return cache.getOrLoad(`${stopId} ${language}`, async () => {
+    return cache.getOrLoad(getCacheKey(stopId, language), async () => {
       const source = describeSource(context);
       await assertStopExists(context, 'stopId', stopId);
       const departures = await fetchDepartures(context.vbb, stopId, language, quotaPercent);
@@ -47,17 +53,21 @@ export function createBoardService(context: TransportContext): BoardService {
   }
 
   return {
+    async findCachedBoard(stopId, language) {
+      return (await cache.find(getCacheKey(stopId, language)))?.fullBoard;
+    },
+
     async getBoard(stopId, language) {
-      const { fullBoard } = await getCachedBoard(stopId, language).catch((error: unknown) => {
+      const { fullBoard } = await getOrLoadBoard(stopId, language).catch((error: unknown) => {
         // This request joined the load of a card, and only the cards' share of the quota is used.
-        if (error instanceof ReservedQuotaError) return getCachedBoard(stopId, language);
+        if (error instanceof ReservedQuotaError) return getOrLoadBoard(stopId, language);
         throw error;
       });
       return fullBoard;
     },
 
     async getCard(stopId, language, limit) {
-      const { fullBoard, cardsByLimit } = await getCachedBoard(
+      const { fullBoard, cardsByLimit } = await getOrLoadBoard(
         stopId,
         language,
         CARD_QUOTA_PERCENT,

@@ -90,11 +90,21 @@ const disruptionsRoute = createRoute({
 
 export function createTransportRoutes(dependencies: Dependencies): OpenAPIHono {
   const transportContext = createTransportContext(dependencies);
-  const { getBoard, getCard } = createBoardService(transportContext);
+  const { findCachedBoard, getBoard, getCard } = createBoardService(transportContext);
   const { searchJourneys, refreshJourney, getTrip } = createJourneyService(transportContext);
   const { getDisruptions } = createDisruptionService(transportContext);
 
-  return createRouter()
+  const router = createRouter();
+  // The busiest route: a cache hit skips parameter validation, which takes longer than the lookup.
+  router.get(departuresRoute.getRoutingPath(), async (context, next) => {
+    const { req } = context;
+    const language = req.query('lang');
+    if (!language || req.query('limit') !== undefined) return next();
+    const board = await findCachedBoard(req.param('stopId'), language);
+    return board ? sendCompressedJson(context, board) : next();
+  });
+
+  return router
     .openapi(departuresRoute, async (context) => {
       const { stopId } = context.req.valid('param');
       const { lang, limit } = context.req.valid('query');

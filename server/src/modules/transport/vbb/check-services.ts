@@ -16,7 +16,7 @@ import type { VbbService } from './quota.ts';
 const ALEXANDERPLATZ_STOP_ID = '900100003';
 const ZOOLOGISCHER_GARTEN_STOP_ID = '900023201';
 
-export type CheckResult = { service: VbbService; summary?: string; problems: string[] };
+type CheckResult = { service: VbbService; summary?: string; problems: string[] };
 
 /** Resolves to a summary of the response, and reports what is missing from it. */
 type Check = (vbb: Vbb) => Promise<string | undefined>;

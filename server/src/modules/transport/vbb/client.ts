@@ -23,7 +23,7 @@ const bodySchema = z.looseObject({
 export type VbbBody = z.infer<typeof bodySchema>;
 type VbbResponse = { status: number; body: VbbBody | undefined };
 
-export type VbbRequest = {
+type VbbRequest = {
   service: VbbService;
   language: Language;
   parameters: Record<string, string>;

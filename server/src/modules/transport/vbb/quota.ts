@@ -27,46 +27,55 @@ export class ReservedQuotaError extends ApiError {}
 /** Counts one request, or throws if that would exceed `quotaPercent` of any period's limit. */
 export type ConsumeQuota = (service: VbbService, quotaPercent: number) => Promise<void>;
 
+type Counter = typeof vbbRequestCounts.$inferSelect;
+
+/** One atomic statement, so concurrent callers each receive different counts. */
+function addToCounters(
+  database: Database,
+  service: VbbService,
+  now: DateTime,
+  amount: number,
+): Promise<Counter[]> {
+  return database
+    .insert(vbbRequestCounts)
+    .values(
+      PERIODS.map((period) => ({
+        service,
+        period,
+        periodStart: now.startOf(period).toJSDate(),
+        requestCount: amount,
+      })),
+    )
+    .onConflictDoUpdate({
+      target: [vbbRequestCounts.service, vbbRequestCounts.period, vbbRequestCounts.periodStart],
+      set: { requestCount: sql`${vbbRequestCounts.requestCount} + ${amount}` },
+    })
+    .returning();
+}
+
 export function createQuota(database: Database, config: VbbConfig): ConsumeQuota {
-  return (service, quotaPercent) =>
-    // The upsert locks the counters until the transaction ends, and throwing rolls it back.
-    database.transaction(async (transaction) => {
-      const now = DateTime.now().setZone(TIME_ZONE);
-      const counters = await transaction
-        .insert(vbbRequestCounts)
-        .values(
-          PERIODS.map((period) => ({
-            service,
-            period,
-            periodStart: now.startOf(period).toJSDate(),
-            requestCount: 1,
-          })),
-        )
-        .onConflictDoUpdate({
-          target: [vbbRequestCounts.service, vbbRequestCounts.period, vbbRequestCounts.periodStart],
-          set: { requestCount: sql`${vbbRequestCounts.requestCount} + 1` },
-        })
-        .returning();
+  return async (service, quotaPercent) => {
+    const now = DateTime.now().setZone(TIME_ZONE);
+    const hourlyLimit = HOURLY_LIMITS[service][config.VBB_TIER] * config.VBB_QUOTA_MULTIPLIER;
+    const exceededCounters = (await addToCounters(database, service, now, 1)).filter(
+      ({ period, requestCount }) =>
+        requestCount > (hourlyLimit * PERIOD_FACTORS[period] * quotaPercent) / 100,
+    );
+    if (exceededCounters.length === 0) return;
 
-      const hourlyLimit = HOURLY_LIMITS[service][config.VBB_TIER] * config.VBB_QUOTA_MULTIPLIER;
-      const resetTimes = counters
-        .filter(
-          ({ period, requestCount }) =>
-            requestCount > (hourlyLimit * PERIOD_FACTORS[period] * quotaPercent) / 100,
-        )
-        .map(({ period }) =>
-          now
-            .startOf(period)
-            .plus({ [period]: 1 })
-            .toMillis(),
-        );
-      if (resetTimes.length === 0) return;
-
-      const QuotaError = quotaPercent < 100 ? ReservedQuotaError : ApiError;
-      throw new QuotaError(
-        'QUOTA_EXHAUSTED',
-        `${quotaPercent}% of the VBB quota for ${service} is used`,
-        Math.ceil((Math.max(...resetTimes) - now.toMillis()) / 1000),
-      );
-    });
+    // Undone here, not by a rollback: a transaction would lock the counters across round trips.
+    await addToCounters(database, service, now, -1);
+    const resetTimes = exceededCounters.map(({ period }) =>
+      now
+        .startOf(period)
+        .plus({ [period]: 1 })
+        .toMillis(),
+    );
+    const QuotaError = quotaPercent < 100 ? ReservedQuotaError : ApiError;
+    throw new QuotaError(
+      'QUOTA_EXHAUSTED',
+      `${quotaPercent}% of the VBB quota for ${service} is used`,
+      Math.ceil((Math.max(...resetTimes) - now.toMillis()) / 1000),
+    );
+  };
 }

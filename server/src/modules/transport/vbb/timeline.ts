@@ -6,7 +6,7 @@ const REFERENCE_TOLERANCE_MS = 5 * MINUTE_MS;
 export type TimeReference = { type: 'departAt' | 'arriveBy'; instant: number };
 
 /** A duration that VBB states between two indexes of `wallTimes`. */
-export type KnownDuration = { startIndex: number; endIndex: number; durationMs: number };
+type KnownDuration = { startIndex: number; endIndex: number; durationMs: number };
 
 function keepCheapest(timelines: number[][], getCost: (timeline: number[]) => number): number[][] {
   const minimumCost = Math.min(...timelines.map(getCost));
