@@ -32,7 +32,7 @@ test('acceptance check 12: offline, News shows the cached items and the offline 
 
   await expect(page.getByRole('button', { name: ENGLISH_HEADLINE })).toBeVisible();
   await expect(
-    page.getByText(/^Offline – last updated .*\d\d:\d\d$/).filter({ visible: true }),
+    page.getByRole('status').getByText(/^Offline – last updated .*\d\d:\d\d$/),
   ).toBeVisible();
 });
 
