@@ -50,7 +50,9 @@ export function VenueListing({ category, onOpen }: Props): ReactNode {
       onResetFilters={hasFilters(filters) ? () => setFilters(NO_FILTERS) : undefined}
       onOpen={onOpen}
     >
-      <VenueFilterChips items={venues} filters={filters} onChange={setFilters} />
+      {venues.length > 0 && (
+        <VenueFilterChips items={venues} filters={filters} onChange={setFilters} />
+      )}
     </Listing>
   );
 }
