@@ -57,7 +57,7 @@ test('itinerary editor', async ({ app, page, context }) => {
     .fill(
       app.translate(
         'Saturday along the Wall with Grandma and Grandpa',
-        'Samstagsspaziergang an der Mauer mit Oma und Opa',
+        'Langer Samstag an der Mauer mit Oma und Opa',
       ),
     );
   await app.capture('itinerary-rename');
