@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -23,12 +24,21 @@ function assertReleaseEnvironment(environment: NodeJS.ProcessEnv): void {
   }
 }
 
+/** expo-dev-client declares local network access to find Metro, which a release never does. */
+function withoutLocalNetwork(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (mod) => {
+    delete mod.modResults.NSLocalNetworkUsageDescription;
+    delete mod.modResults.NSBonjourServices;
+    return mod;
+  });
+}
+
 export default function createAppConfig(): ExpoConfig {
   const isDevelopment = process.env.APP_VARIANT === 'development';
   if (!isDevelopment) assertReleaseEnvironment(process.env);
   const identifier = `${process.env.APP_IDENTIFIER || 'app.spreeline'}${isDevelopment ? '.dev' : ''}`;
 
-  return {
+  const config: ExpoConfig = {
     name: isDevelopment ? 'Spreeline Dev' : 'Spreeline',
     slug: 'spreeline',
     version,
@@ -91,4 +101,5 @@ export default function createAppConfig(): ExpoConfig {
     ],
     experiments: { reactCompiler: true },
   };
+  return isDevelopment ? config : withoutLocalNetwork(config);
 }

@@ -44,7 +44,7 @@ module.exports = defineConfig([
   expo,
   {
     files: ['**/*.{ts,tsx}'],
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-unresolved': ['error', { ignore: ['^testing/'] }],
       'import/no-named-as-default': 'off',
@@ -55,7 +55,6 @@ module.exports = defineConfig([
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
         },
       ],
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -22,4 +22,15 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+const configProject = {
+  displayName: 'config',
+  testEnvironment: 'node',
+  roots: ['<rootDir>'],
+  testMatch: ['<rootDir>/*.test.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/server'],
+};
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android'), configProject],
+  testTimeout: 60_000,
+};

@@ -17,7 +17,7 @@ import { CrashView, ErrorBoundary } from '@/ui/error-boundary';
 import { loadFonts } from '@/ui/fonts';
 import { ToastHost } from '@/ui/toast';
 
-import { createQueryClient, PERSIST_OPTIONS, subscribeToDevice } from './query-client';
+import { createPersistOptions, createQueryClient, subscribeToDevice } from './query-client';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -49,12 +49,13 @@ type Props = {
 
 export function App({ services, initialState }: Props): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
 
   useEffect(() => subscribeToDevice(queryClient, services), [queryClient, services]);
 
   return (
     <ServicesContext value={services}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={PERSIST_OPTIONS}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>

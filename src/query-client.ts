@@ -11,7 +11,8 @@ import type { Services } from '@/services/services';
 import { showToast } from '@/ui/toast';
 
 /** Only queries with `meta.isPersisted` reach the disk: never live data or coordinates. */
-export const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
+export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+ return {
   persister: createAsyncStoragePersister({
     key: 'query-cache',
     // An empty cache removes the key, which would otherwise reappear after "Clear all my data".
@@ -29,7 +30,10 @@ export const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
       query.meta?.isPersisted === true && query.state.data !== undefined,
     shouldDehydrateMutation: () => false,
   },
+  // By default a restored query is dropped after five minutes without an observer.
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

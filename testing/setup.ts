@@ -40,6 +40,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// React records a stack trace and timings for every element. With Jest's stack depth of 100, and
+// React Native's spy on performance.now, that takes a quarter of a test's time.
+Error.stackTraceLimit = 20;
+performance.now = () => Date.now();
+
 configure({ asyncUtilTimeout: 5000 });
 
 afterEach(async () => {

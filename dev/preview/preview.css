@@ -21,12 +21,3 @@ input {
   position: absolute;
   transform: translate(-50%, -50%);
 }
-
-.map-credit {
-  position: absolute;
-  left: 0;
-  z-index: 1000;
-  padding: 8px 14px;
-  font: 12px IBMPlexSans_600SemiBold;
-  pointer-events: none;
-}

@@ -6,7 +6,7 @@ it.each([
   [2940, 'de', '2,9 km'],
   [12_400, 'en', '12 km'],
 ])('formats %d m in "%s" as "%s"', (meters, language, expected) => {
-  expect(formatDistance(meters, language)).toBe(expected);
+  expect(formatDistance(meters, language)).toBe(expected.replace(' ', '\u00A0'));
 });
 
 it.each([

@@ -7,6 +7,8 @@ import type { Language } from '@/api/types';
 
 import { formatClock, getBerlinDay, type CalendarDay, type Instant } from './berlin-time';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const LOCALES = { en: enGB, de };
 
 const DAY_PATTERNS = {
@@ -47,8 +49,8 @@ function formatDecimal(value: number, digitCount: number, language: Language): s
 export function formatDistance(meters: number, language: Language): string {
   const roundedMeters = Math.round(meters / 10) * 10;
   return roundedMeters < 1000
-    ? `${roundedMeters} m`
-    : `${formatDecimal(meters / 1000, meters < 9950 ? 1 : 0, language)} km`;
+    ? `${roundedMeters}${NO_BREAK_SPACE}m`
+    : `${formatDecimal(meters / 1000, meters < 9950 ? 1 : 0, language)}${NO_BREAK_SPACE}km`;
 }
 
 export function formatDuration(totalMinutes: number, language: Language): string {

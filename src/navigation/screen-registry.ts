@@ -47,7 +47,7 @@ export const HOME_SCREENS: Screens<keyof HomeRoutes> = {
   More: MoreScreen,
 };
 
-export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
+export const STACK_SCREENS: Screens<keyof StackRoutes> = {
   // Transport
   Disruptions: DisruptionsScreen,
   EditFavourites: EditFavouritesScreen,
@@ -85,7 +85,7 @@ export const STACK_SCREENS: Partial<Screens<keyof StackRoutes>> = {
   About: AboutScreen,
 };
 
-export const FULL_SCREENS: Partial<Screens<keyof FullScreenRoutes>> = {
+export const FULL_SCREENS: Screens<keyof FullScreenRoutes> = {
   JourneyDetail: JourneyDetailScreen,
   PlaceDetail: PlaceDetailScreen,
   Story: StoryScreen,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeedSync } from '@/features/content/use-feed-sync';
+import { useRailNetwork } from '@/features/stations/station-queries';
 import { useStrings } from '@/i18n/i18n';
 import { Icon, type IconName } from '@/ui/icon';
 import { FONTS, useTheme } from '@/ui/theme';
@@ -40,7 +41,9 @@ export function TabNavigator(): ReactNode {
   const t = useStrings(navigationStrings);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Both are downloaded on launch, so that the guide and the map work offline later.
   useFeedSync();
+  useRailNetwork();
 
   return (
     <Tab.Navigator

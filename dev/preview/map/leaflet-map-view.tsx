@@ -118,14 +118,6 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
         ))}
         <Camera {...props} />
       </MapContainer>
-      {/* In the position of Google's logo, which no control may cover. */}
-      <span
-        className="map-credit"
-        style={{ bottom: props.padding.bottom, color: colors.textMuted }}
-        aria-hidden
-      >
-        Preview map
-      </span>
     </div>
   );
 }

@@ -1,4 +1,5 @@
 const POSTERS = {
+  brandenburgGate: require('../../../assets/posters/brandenburg-gate.webp'),
   cinema: require('../../../assets/posters/cinema.webp'),
   cityPark: require('../../../assets/posters/city-park.webp'),
   communityGarden: require('../../../assets/posters/community-garden.webp'),
@@ -33,6 +34,7 @@ const POSTERS_BY_CATEGORY: Record<string, number> = {
   // These two include memorials and stories of persecution, so their poster is a sombre one.
   historic_place: POSTERS.karlMarxAllee,
   history: POSTERS.karlMarxAllee,
+  landmark: POSTERS.brandenburgGate,
   nightlife: POSTERS.nightlife,
   club: POSTERS.nightlife,
   culture: POSTERS.museumIsland,

@@ -1,9 +1,11 @@
+import { Image } from 'expo-image';
+
 import type { Language } from '@/api/types';
 import type { LocalDatabase } from '@/database/local-database';
 import { MINUTE_MS } from '@/lib/berlin-time';
 import type { FeedService } from '@/services/feed-service';
 
-import { getFeedCursor, storeFeedPage } from './content-store';
+import { getContentSummaries, getFeedCursor, storeFeedPage } from './content-store';
 
 const MIN_SYNC_INTERVAL_MS = 10 * MINUTE_MS;
 
@@ -26,4 +28,16 @@ export async function syncLanguage(
     await storeFeedPage(database, lang, page);
     hasMore = page.hasMore;
   }
+}
+
+/** Stories are read at the places where they happened, often without a network. */
+export async function prefetchStoryImages(
+  lang: Language,
+  { feed, database }: Omit<SyncContext, 'signal'>,
+): Promise<void> {
+  const stories = await getContentSummaries(database, lang, 'history_story');
+  const urls = stories.flatMap((story) =>
+    story.images.map((image) => feed.resolveImageUrl(image.thumbnailUrl)),
+  );
+  if (urls.length > 0) await Image.prefetch(urls, 'disk');
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { RefreshControl } from 'react-native';
 import { advanceTime, NOW, renderApp } from 'testing/render-app';
 
@@ -164,4 +165,14 @@ it('switches the language of the news while offline', async () => {
   await act(async () => updateSettings({ language: 'de' }));
 
   expect(await screen.findByText(/^Beispiel: Neue Fußgängerbrücke/)).toBeOnTheScreen();
+});
+
+it("downloads the stories' images for offline reading", async () => {
+  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  const images = [{ url: '/images/full.webp', thumbnailUrl: '/images/thumbnail.webp' }];
+
+  await renderApp('More', { items: [{ type: 'history_story', images }] });
+  await advanceTime(100);
+
+  expect(prefetch).toHaveBeenCalledWith(['https://api.example.org/images/thumbnail.webp'], 'disk');
 });

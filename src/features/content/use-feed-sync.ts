@@ -10,7 +10,7 @@ import { showToast } from '@/ui/toast';
 
 import { CONTENT_KEY } from './content-queries';
 import { contentStrings } from './content.i18n';
-import { isSyncDue, syncLanguage } from './feed-sync';
+import { isSyncDue, prefetchStoryImages, syncLanguage } from './feed-sync';
 
 export type FeedSync = {
   /** Undefined until the first sync has completed. */
@@ -45,7 +45,9 @@ export function useFeedSync(): FeedSync {
     for (const lang of [language, ...LANGUAGES.filter((other) => other !== language)]) {
       await syncLanguage(lang, { feed, database, signal }).finally(reloadContent);
     }
-    if (!signal.aborted) updateSettings({ lastFeedSync: Date.now() });
+    if (signal.aborted) return 'skipped';
+    updateSettings({ lastFeedSync: Date.now() });
+    void prefetchStoryImages(language, { feed, database });
     return 'synced';
   }
 

@@ -24,8 +24,9 @@ export function getUpcomingDepartures(departures: Departure[], now: number): Dep
 }
 
 /** A ring trip calls at a stop twice, so the trip id alone is no key. */
-export function getDepartureKey({ tripId, stopId, stopName, plannedWhen }: Departure): string {
-  return [tripId, stopId, stopName, plannedWhen].join(' ');
+export function getDepartureKey(departure: Departure): string {
+  const { tripId, lineName, direction, stopId, stopName, plannedWhen } = departure;
+  return [tripId, lineName, direction, stopId, stopName, plannedWhen].join(' ');
 }
 
 /** A replacement bus matches both "bus" and the product that it replaces. */

@@ -22,7 +22,7 @@ import { useBoard } from './use-board';
 import { useDepartureLabel } from './use-departure-label';
 
 /** More than a card shows, since some leave before the next refresh. */
-const REQUESTED_COUNT = 6;
+const REQUESTED_COUNT = 12;
 const ROW_HEIGHT = 32;
 
 function CompactRow({ departure }: { departure: Departure }): ReactNode {
@@ -118,7 +118,12 @@ export function NextDepartures({
   }
 
   const departures = getUpcomingDepartures(board.data.departures, now).slice(0, count);
-  if (departures.length === 0) return <IconText icon="clock-outline" text={t('emptyTitle')} />;
+  if (departures.length === 0) {
+    // If a full response has left within the minute, more departures follow with the next refresh.
+    const hasMore = board.data.departures.length === REQUESTED_COUNT;
+    if (hasMore) return <NextDeparturesSkeleton count={count} />;
+    return <IconText icon="clock-outline" text={t('emptyTitle')} />;
+  }
   return (
     <>
       {departures.map((departure) => (

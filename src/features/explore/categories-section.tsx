@@ -52,7 +52,7 @@ export function CategoriesSection({
             >
               <Poster
                 image={undefined}
-                category={category}
+                category={category === 'historic_place' ? 'landmark' : category}
                 size="full"
                 aspectRatio={3 / 2}
                 borderRadius="card"

@@ -8,14 +8,12 @@ import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import { Box } from '@/ui/primitives';
 import { ScreenHeader, ScreenScrollView } from '@/ui/screen';
-import { SegmentedControl } from '@/ui/segmented-control';
 import { StateView } from '@/ui/state-view';
+import { ViewToggle, type ViewMode } from '@/ui/view-toggle';
 
 import { getListedItems, type ListingSection } from './listing-sections';
 import { listingsStrings } from './listings.i18n';
 import { SectionList } from './section-list';
-
-type ViewMode = 'list' | 'map';
 
 function EmptyListing({ onResetFilters }: { onResetFilters?: () => void }): ReactNode {
   const t = useStrings(listingsStrings);
@@ -65,7 +63,6 @@ type Props = {
 export function Listing(props: Props): ReactNode {
   const { title, subtitle, sections, isReading, isNearestFirst, filterKey, notice } = props;
   const { skeleton = <ContentRowsSkeleton />, onResetFilters, onOpen, children } = props;
-  const t = useStrings(listingsStrings);
   const [viewMode, setViewMode] = useState<ViewMode>('list');
   const items = getListedItems(sections);
 
@@ -92,23 +89,9 @@ export function Listing(props: Props): ReactNode {
     );
   }
 
-  const viewControl = (
-    <Box marginRight="s">
-      <SegmentedControl<ViewMode>
-        label={t('view')}
-        segments={[
-          { value: 'list', label: t('list'), icon: 'format-list-bulleted' },
-          { value: 'map', label: t('map'), icon: 'map-outline' },
-        ]}
-        value={viewMode}
-        onChange={setViewMode}
-      />
-    </Box>
-  );
-
   return (
     <Box flex={1}>
-      <ScreenHeader title={title} subtitle={subtitle} actions={viewControl} actionCount={2} />
+      <ScreenHeader title={title} subtitle={subtitle} actions={<ViewToggle value={viewMode} onChange={setViewMode} />} actionCount={2} />
       {children}
       <OfflineBar />
       <Box flex={1} marginTop="xs">

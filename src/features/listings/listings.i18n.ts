@@ -13,9 +13,6 @@ export const sectionStrings = defineStrings('sections', {
 });
 
 export const listingsStrings = defineStrings('listings', {
-  view: { en: 'View', de: 'Ansicht' },
-  list: { en: 'List', de: 'Liste' },
-  map: { en: 'Map', de: 'Karte' },
   type: { en: 'Type', de: 'Art' },
   allTypes: { en: 'All types', de: 'Alle Arten' },
   openNow: { en: 'Open now', de: 'Jetzt geöffnet' },

@@ -291,7 +291,7 @@ describe('journey detail', () => {
       'Fri 15 Jan · 17:45 – 18:12 · 1 change',
       '',
       '17:45 Near Kottbusser Tor',
-      '   Walk 4 min · 310 m',
+      '   Walk 4 min · 310\u00A0m',
       '17:49 Kottbusser Tor · Platform 2',
       '   U8 to Wittenau',
     ]);

@@ -54,10 +54,8 @@ export function StationBoardScreen({ navigation, route }: ScreenProps<'StationBo
 
   function openTrip(departure: Departure): void {
     const { tripId, stopId, plannedWhen } = departure;
-    navigation.push('LineInfo', {
-      line: getVehicleLine(departure),
-      boarding: { tripId, stopId, plannedWhen },
-    });
+    const boarding = tripId ? { tripId, stopId, plannedWhen } : undefined;
+    navigation.push('LineInfo', { line: getVehicleLine(departure), boarding });
   }
 
   return (
