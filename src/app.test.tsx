@@ -75,3 +75,11 @@ it('closes a sheet, not its screen, on the Android back button', async () => {
   expect(screen.queryByText('When?')).toBeNull();
   expect(screen.getByRole('button', { name: 'Leave now' })).toBeOnTheScreen();
 });
+
+it('hides the screen behind a sheet from screen readers', async () => {
+  await renderApp('JourneyPlanner');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Leave now' }));
+
+  expect(screen.queryByRole('button', { name: 'All transport' })).toBeNull();
+});

@@ -15,6 +15,7 @@ import { RootNavigator } from '@/navigation/root-navigator';
 import { ServicesContext, useServices, type Services } from '@/services/services';
 import { CrashView, ErrorBoundary } from '@/ui/error-boundary';
 import { loadFonts } from '@/ui/fonts';
+import { BehindSheets } from '@/ui/sheet';
 import { ToastHost } from '@/ui/toast';
 
 import { createPersistOptions, createQueryClient, subscribeToDevice } from './query-client';
@@ -62,7 +63,9 @@ export function App({ services, initialState }: Props): ReactNode {
               <StartupGate>
                 <ErrorBoundary onReset={() => queryClient.clear()}>
                   <BottomSheetModalProvider>
-                    <RootNavigator initialState={initialState} />
+                    <BehindSheets>
+                      <RootNavigator initialState={initialState} />
+                    </BehindSheets>
                   </BottomSheetModalProvider>
                   <ToastHost />
                 </ErrorBoundary>

@@ -5,6 +5,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { AppState } from 'react-native';
 
 import { LIVE_KEY } from '@/features/live-data/use-live-query';
+import { discardOldPosition } from '@/features/location/use-location';
 import { commonStrings } from '@/i18n/common.i18n';
 import { translate } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
@@ -12,27 +13,27 @@ import { showToast } from '@/ui/toast';
 
 /** Only queries with `meta.isPersisted` reach the disk: never live data or coordinates. */
 export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
- return {
-  persister: createAsyncStoragePersister({
-    key: 'query-cache',
-    // An empty cache removes the key, which would otherwise reappear after "Clear all my data".
-    serialize: (client) => (client.clientState.queries.length > 0 ? JSON.stringify(client) : ''),
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      setItem: (key, value) =>
-        value ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
+  return {
+    persister: createAsyncStoragePersister({
+      key: 'query-cache',
+      // An empty cache removes the key, which would otherwise reappear after "Clear all my data".
+      serialize: (client) => (client.clientState.queries.length > 0 ? JSON.stringify(client) : ''),
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        setItem: (key, value) =>
+          value ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+      },
+    }),
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
     },
-  }),
-  maxAge: Infinity,
-  dehydrateOptions: {
-    shouldDehydrateQuery: (query) =>
-      query.meta?.isPersisted === true && query.state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-  // By default a restored query is dropped after five minutes without an observer.
-  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-};
+    // By default a restored query is dropped after five minutes without an observer.
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  };
 }
 
 export function createQueryClient(): QueryClient {
@@ -54,6 +55,7 @@ export function subscribeToDevice(queryClient: QueryClient, services: Services):
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     const isInForeground = state !== 'background';
     if (isInForeground && !focusManager.isFocused()) {
+      discardOldPosition(queryClient);
       void queryClient.resetQueries({ queryKey: [LIVE_KEY] });
     }
     focusManager.setFocused(isInForeground);

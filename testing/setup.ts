@@ -18,10 +18,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
 // On Android, importing the picker requires its native modules.
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

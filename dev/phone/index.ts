@@ -1,8 +1,9 @@
-import { App } from '@/app';
-import { nativeServices } from '@/services/native/native-services';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
+
+import { App } from '@/app';
+import { nativeServices } from '@/services/native/native-services';
 
 import { createDevRemoteServices } from '../remote-services';
 

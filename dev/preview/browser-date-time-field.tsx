@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
+
 import { formatClock, fromBerlinTime, getBerlinDay } from '@/lib/berlin-time';
 import type { DateTimeFieldProps } from '@/services/services';
 import { FONTS, useTheme } from '@/ui/theme';
-import type { ReactNode } from 'react';
 
 export function BrowserDateTimeField({
   label,

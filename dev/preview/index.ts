@@ -1,10 +1,11 @@
 import '@expo/metro-runtime';
 import './preview.css';
 
-import { App } from '@/app';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
+
+import { App } from '@/app';
 
 import { createInitialState } from '../initial-state';
 import { createDevRemoteServices } from '../remote-services';

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box, Row, Text } from './primitives';
 import { useBottomInset } from './use-bottom-inset';
+import { useKeyboardInset } from './use-keyboard-inset';
 
 /** The native header has a fixed height. */
 const MAX_HEADER_FONT_SCALE = 1.15;
@@ -72,7 +73,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps): ReactNod
 
 /** Scrolling content that clears the home indicator and the keyboard. */
 export function ScreenScrollView(props: ScrollViewProps): ReactNode {
-  const bottomInset = useBottomInset();
+  const bottomInset = useBottomInset() + useKeyboardInset();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -7,6 +7,7 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
@@ -16,6 +17,17 @@ import { Box, Row, Text } from './primitives';
 import { SHEET_CHROME } from './sheet-chrome';
 
 const MAX_HEIGHT_FRACTION = 0.88;
+
+const useOpenSheetCount = create(() => 0);
+
+/** Hides the app from screen readers while a sheet is open: `aria-modal` covers only siblings. */
+export function BehindSheets({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Box flex={1} collapsable={false} aria-hidden={useOpenSheetCount() > 0}>
+      {children}
+    </Box>
+  );
+}
 
 /** Hidden from screen readers, which use the Close button. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -45,8 +57,10 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   useEffect(() => {
     isMounted.current = true;
     modalRef.current?.present();
+    useOpenSheetCount.setState((count) => count + 1);
     return () => {
       isMounted.current = false;
+      useOpenSheetCount.setState((count) => count - 1);
     };
   }, []);
 

@@ -1,8 +1,9 @@
-import type { Polyline as PolylineData } from '@/api/types';
-import { useTheme } from '@/ui/theme';
 import { divIcon } from 'leaflet';
 import { useState, type ReactNode } from 'react';
 import { Marker, Pane, Polygon, Polyline, useMap, useMapEvent } from 'react-leaflet';
+
+import type { Polyline as PolylineData } from '@/api/types';
+import { useTheme } from '@/ui/theme';
 
 import { NEIGHBOURHOODS, PARKS, WATERWAYS } from './landscape';
 import { streets } from './streets.json';

@@ -1,12 +1,13 @@
 import 'leaflet/dist/leaflet.css';
 
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapMarker, type MapViewProps } from '@/services/map-view';
-import { getMarkerZIndex, MarkerView } from '@/ui/map/marker-view';
-import { useTheme } from '@/ui/theme';
 import { divIcon } from 'leaflet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { MapContainer, Marker, Pane, Polyline, useMapEvents } from 'react-leaflet';
+
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapMarker, type MapViewProps } from '@/services/map-view';
+import { getMarkerZIndex, MarkerView } from '@/ui/map/marker-view';
+import { useTheme } from '@/ui/theme';
 
 import { LeafletBaseLayer } from './leaflet-base-layer';
 

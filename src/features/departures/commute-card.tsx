@@ -64,6 +64,7 @@ export function CommuteCard({
       station={station}
       departureCount={DEPARTURE_COUNT}
       isFavourite={favourite !== undefined}
+      showsSource
       onPress={() => onOpenStation(toStopLocation(station))}
       action={
         <Button

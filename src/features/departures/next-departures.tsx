@@ -130,7 +130,9 @@ export function NextDepartures({
         <CompactRow key={getDepartureKey(departure)} departure={departure} />
       ))}
       {showsSource && (
-        <Text variant="caption">{tLive('credit', { sourceName: board.data.sourceName })}</Text>
+        <Text variant="caption" fontSize={11} textAlign="right">
+          {tLive('shortCredit', { sourceName: board.data.sourceName })}
+        </Text>
       )}
     </>
   );

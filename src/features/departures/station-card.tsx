@@ -19,6 +19,8 @@ type Props = {
   isFavourite: boolean;
   distanceMeters?: number;
   isVisible?: boolean;
+  /** For a screen without a source note of its own. */
+  showsSource?: boolean;
   /** A button beside the name. */
   action?: ReactNode;
   onPress: () => void;
@@ -56,7 +58,12 @@ export function StationCard(props: Props): ReactNode {
       </Row>
       {/* Widens the touch target. Screen readers read the rows, and open the board by its name. */}
       <Pressable accessible={false} focusable={false} onPress={onPress}>
-        <NextDepartures station={station} count={departureCount} isVisible={isVisible} />
+        <NextDepartures
+          station={station}
+          count={departureCount}
+          isVisible={isVisible}
+          showsSource={props.showsSource}
+        />
       </Pressable>
     </Card>
   );

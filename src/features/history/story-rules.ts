@@ -10,7 +10,7 @@ export type TimelineEntry =
   { kind: 'era'; era: Era } | { kind: 'feature' | 'story'; era: Era; story: ContentSummary };
 
 /** By era, then year: 1918, 1933, 1945 and 1989 each belong to two eras. */
-export function sortChronologically(stories: ContentSummary[]): ContentSummary[] {
+function sortChronologically(stories: ContentSummary[]): ContentSummary[] {
   const getEraIndex = (story: ContentSummary): number => ERAS.indexOf(getStoryEra(story));
   return [...stories].sort(
     (first, second) =>

@@ -38,6 +38,8 @@ export function useTimeline(itinerary: UserItinerary): Timeline {
   const isOnline = useIsOnline();
   const estimatedTimeline = createTimeline(itinerary, estimateLeg, now);
   const pairs = getTransitPairs(estimatedTimeline);
+  const startKey = `${itinerary.date}T${itinerary.startTime}`;
+  const isStartSettled = useDebouncedValue(startKey, DEBOUNCE_MS) === startKey;
   const settledKeys = useDebouncedValue(pairs.map((pair) => pair.key).join(' '), DEBOUNCE_MS);
 
   async function fetchLeg(pair: StopPair, signal: AbortSignal): Promise<ItineraryLeg | null> {
@@ -47,12 +49,13 @@ export function useTimeline(itinerary: UserItinerary): Timeline {
     return selectFastestLeg(page);
   }
 
-  // The key has no time: a moved stop shifts all later times, but changes at most three pairs.
+  // The key has the itinerary's start, not the leg's own time: a moved stop shifts all later
+  // times, but changes at most three pairs.
   const queries = useQueries({
     queries: pairs.map((pair) => ({
-      queryKey: ['itinerary-leg', pair.key],
+      queryKey: ['itinerary-leg', startKey, pair.key],
       queryFn: ({ signal }: { signal: AbortSignal }) => fetchLeg(pair, signal),
-      enabled: settledKeys.split(' ').includes(pair.key),
+      enabled: isStartSettled && settledKeys.split(' ').includes(pair.key),
       staleTime: HOUR_MS,
       gcTime: HOUR_MS,
     })),

@@ -1,5 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { type ReactElement, type ReactNode } from 'react';
 import ReorderableList, { useIsActive } from 'react-native-reorderable-list';
 
 import type { ContentSummary } from '@/features/content/content-summary';
@@ -8,6 +7,7 @@ import { formatDateTime } from '@/lib/format';
 import { DragHandle } from '@/ui/drag-handle';
 import { Box } from '@/ui/primitives';
 import { useBottomInset } from '@/ui/use-bottom-inset';
+import { useVerticalPan } from '@/ui/use-vertical-pan';
 
 import { itineraryStrings } from './itineraries.i18n';
 import { MAX_STOP_COUNT, type UserStop } from './itinerary';
@@ -15,8 +15,6 @@ import { LegRow } from './leg-row';
 import { StopCard } from './stop-card';
 import { getVisitWarning, type Visit } from './timeline';
 import { useFindStopItem } from './use-find-stop-item';
-
-const DRAG_ACTIVATION_DISTANCE = 4;
 
 type VisitHandlers = {
   onPressStop: (stop: UserStop) => void;
@@ -77,10 +75,7 @@ type Props = VisitHandlers & { visits: Visit[]; header: ReactElement; footer: Re
 export function VisitList({ visits, header, footer, ...handlers }: Props): ReactNode {
   const bottomInset = useBottomInset();
   const findStopItem = useFindStopItem();
-  // Vertical only: the list's default gesture would also capture the swipe back.
-  const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
-  );
+  const panGesture = useVerticalPan();
   return (
     <ReorderableList
       data={visits}

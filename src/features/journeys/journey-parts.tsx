@@ -22,7 +22,8 @@ export function useDepartureNote(
   const minutes = getMinutesBetween(now, journey.departure);
   const day = getBerlinDay(journey.departure);
 
-  if (minutes >= 0 && minutes <= MAX_COUNTDOWN_MINUTES) {
+  const isCancelled = journey.legs.some((leg) => leg.cancelled);
+  if (!isCancelled && minutes >= 0 && minutes <= MAX_COUNTDOWN_MINUTES) {
     const text = minutes === 0 ? t('leaveNow') : t('leaveIn', { count: minutes });
     return { text, isUrgent: minutes <= URGENT_MINUTES };
   }

@@ -139,6 +139,13 @@ export function JourneyResults({
   return (
     <ScreenScrollView key={pagedSearch?.cursor} refreshControl={refreshControl}>
       {renderContent()}
+      {pagedSearch && results.status !== 'loading' && !hasJourneys && (
+        <Button
+          variant="text"
+          label={t('backToResults')}
+          onPress={() => setPagedSearch(undefined)}
+        />
+      )}
       <TransportSourceNote sourceName={results.data?.sourceName} />
     </ScreenScrollView>
   );

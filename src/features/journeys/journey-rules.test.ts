@@ -1,9 +1,9 @@
 import { createDatabase } from 'testing/sqlite';
 
-import { ALEXANDERPLATZ, createJourney, HAUPTBAHNHOF } from '../../../dev/fakeTransport';
 import { findProblems, getJourneyKey, toPlannedJourney } from './journey-rules';
 import { insertRecentJourney, readRecentJourneys } from './recent-journeys';
 import { mergeMatches } from './use-endpoint-search';
+import { ALEXANDERPLATZ, createJourney, HAUPTBAHNHOF } from '../../../dev/fakeTransport';
 
 /** The sample journey has four minutes to change from its second leg to its third. */
 function delayFirstRide(minutes) {

@@ -19,6 +19,7 @@ export const plannerStrings = defineStrings('planner', {
   productCount: { en: '{{count}} types', de: '{{count}} Verkehrsmittel' },
   earlier: { en: 'Earlier', de: 'Früher' },
   later: { en: 'Later', de: 'Später' },
+  backToResults: { en: 'Back to the first results', de: 'Zurück zu den ersten Verbindungen' },
   recentSearches: { en: 'Recent searches', de: 'Zuletzt gesucht' },
   hintTitle: { en: 'Where to?', de: 'Wohin geht’s?' },
   hintMessage: {

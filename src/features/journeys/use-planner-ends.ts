@@ -12,7 +12,7 @@ type PlannerEnds = Ends<PlannerEndpoint> & {
 };
 
 /**
- * The start defaults to the user's position or, without one, to the first favourite.
+ * The start defaults to the user's position or, if location is not in use, to the first favourite.
  * The city-centre fallback is never used as a position.
  */
 export function usePlannerEnds({ from: chosenFrom, to }: Ends<PlannerEndpoint>): PlannerEnds {
@@ -20,7 +20,8 @@ export function usePlannerEnds({ from: chosenFrom, to }: Ends<PlannerEndpoint>):
   const favourites = useFavourites();
   const isLocating = status === 'locating';
 
-  const defaultFrom = position || isLocating ? CURRENT_LOCATION : favourites?.[0];
+  const usesLocation = status !== 'noPermission' && status !== 'outsideCity';
+  const defaultFrom = usesLocation ? CURRENT_LOCATION : favourites?.[0];
   const isDefaultUsable =
     defaultFrom && (!to || getEndpointKey(to) !== getEndpointKey(defaultFrom));
   const from = chosenFrom ?? (isDefaultUsable ? defaultFrom : undefined);

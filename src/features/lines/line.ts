@@ -31,11 +31,12 @@ export function getLineKey(line: LineIdentity): string {
 
 const PRODUCT_ORDER: Product[] = ['subway', 'suburban', 'regional', 'tram', 'bus', 'ferry'];
 
+function getSortKey(line: LineIdentity): string {
+  const productRank = PRODUCT_ORDER.indexOf(line.replacedProduct ?? line.product);
+  return `${productRank} ${line.name.replace(/\d+/, (digits) => digits.padStart(4, '0'))}`;
+}
+
 /** By product, then by name with its number compared as a number: U2, S1, S25, M4, M10. */
 export function compareLines(first: LineIdentity, second: LineIdentity): number {
-  const getRank = (line: LineIdentity): number =>
-    PRODUCT_ORDER.indexOf(line.replacedProduct ?? line.product);
-  const getSortName = (line: LineIdentity): string =>
-    line.name.replace(/\d+/, (digits) => digits.padStart(4, '0'));
-  return getRank(first) - getRank(second) || getSortName(first).localeCompare(getSortName(second));
+  return getSortKey(first) < getSortKey(second) ? -1 : 1;
 }

@@ -91,7 +91,12 @@ export function Listing(props: Props): ReactNode {
 
   return (
     <Box flex={1}>
-      <ScreenHeader title={title} subtitle={subtitle} actions={<ViewToggle value={viewMode} onChange={setViewMode} />} actionCount={2} />
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        actions={<ViewToggle value={viewMode} onChange={setViewMode} />}
+        actionCount={2}
+      />
       {children}
       <OfflineBar />
       <Box flex={1} marginTop="xs">

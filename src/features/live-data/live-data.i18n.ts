@@ -18,6 +18,7 @@ export const liveDataStrings = defineStrings('liveData', {
   statusLoading: { en: 'Updating…', de: 'Wird aktualisiert …' },
   statusOffline: { en: 'No connection', de: 'Keine Verbindung' },
   statusFailed: { en: 'Not live', de: 'Nicht live' },
+  shortCredit: { en: 'Data: {{sourceName}}', de: 'Daten: {{sourceName}}' },
   credit: { en: 'Data: {{sourceName}}.', de: 'Daten: {{sourceName}}.' },
 
   cancelled: { en: 'Cancelled', de: 'Fällt aus' },

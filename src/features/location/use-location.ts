@@ -1,7 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { updateSettings } from '@/features/settings/settings-store';
 import { CITY_CENTRE, CITY_RADIUS_METERS } from '@/lib/city';
+import { useHasPassed } from '@/lib/clock';
 import { getDistanceMeters, roundPoint, type Point } from '@/lib/geo';
 import type { LocationPermission, LocationService } from '@/services/location-service';
 import { useServices } from '@/services/services';
@@ -9,6 +10,8 @@ import { useServices } from '@/services/services';
 const PERMISSION_KEY = ['location', 'permission'];
 const POSITION_KEY = ['location', 'position'];
 const POSITION_REFRESH_MS = 60_000;
+/** A position outlives a few failed refreshes, which are normal indoors and underground. */
+const MAX_POSITION_AGE_MS = 5 * POSITION_REFRESH_MS;
 const POSITION_TIMEOUT_MS = 10_000;
 
 export type UserLocation = {
@@ -42,22 +45,35 @@ export function useEnableLocation(): () => Promise<void> {
   };
 }
 
-/** Resolves to null without a signal, since underground a request can stay open indefinitely. */
-function findPosition(location: LocationService): Promise<Point | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+/** Rejects after a timeout, since underground a request can stay open indefinitely. */
+function findPosition(location: LocationService): Promise<Point> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
     location
       .getPosition()
-      .then((position) => resolve(roundPoint(position)))
-      .catch(() => resolve(null))
+      .then((position) => resolve(roundPoint(position)), reject)
       .finally(() => clearTimeout(timer));
   });
+}
+
+/** Called on return from the background, during which the user may have crossed the city. */
+export function discardOldPosition(queryClient: QueryClient): void {
+  const updatedAt = queryClient.getQueryState(POSITION_KEY)?.dataUpdatedAt ?? 0;
+  if (Date.now() - updatedAt > POSITION_REFRESH_MS)
+    void queryClient.resetQueries({ queryKey: POSITION_KEY });
 }
 
 export function useLocation(): UserLocation {
   const { location } = useServices();
   const permission = useLocationPermission();
-  const { data: position } = useQuery({
+  const {
+    data: position,
+    dataUpdatedAt,
+    errorUpdatedAt,
+  } = useQuery({
     queryKey: POSITION_KEY,
     queryFn: () => findPosition(location),
     enabled: permission === 'granted',
@@ -66,11 +82,17 @@ export function useLocation(): UserLocation {
     refetchInterval: POSITION_REFRESH_MS,
     refetchOnWindowFocus: 'always',
   });
+  const isExpired = useHasPassed(dataUpdatedAt + MAX_POSITION_AGE_MS);
 
-  if (permission && permission !== 'granted')
+  if (permission && permission !== 'granted') {
     return { status: 'noPermission', origin: CITY_CENTRE };
-  if (position === undefined) return { status: 'locating', origin: CITY_CENTRE };
-  if (position === null) return { status: 'noSignal', origin: CITY_CENTRE };
+  }
+  if (!position || isExpired) {
+    return {
+      status: errorUpdatedAt > dataUpdatedAt ? 'noSignal' : 'locating',
+      origin: CITY_CENTRE,
+    };
+  }
   if (getDistanceMeters(position, CITY_CENTRE) > CITY_RADIUS_METERS) {
     return { status: 'outsideCity', origin: CITY_CENTRE };
   }

@@ -9,6 +9,7 @@ import { IconText } from '@/ui/icon-text';
 import { Row } from '@/ui/primitives';
 import { SectionHeader } from '@/ui/section-header';
 import { useBottomInset } from '@/ui/use-bottom-inset';
+import { useKeyboardInset } from '@/ui/use-keyboard-inset';
 
 import {
   createResultEntries,
@@ -31,7 +32,7 @@ type Props = {
 export function ResultList({ query, results, onOpenItem, onOpenItinerary }: Props): ReactNode {
   const t = useStrings(searchStrings);
   const tCommon = useStrings(commonStrings);
-  const bottomInset = useBottomInset();
+  const bottomInset = useBottomInset() + useKeyboardInset();
   const listRef = useRef<FlashListRef<ResultListEntry>>(null);
   const [selectedName, setSelectedName] = useState<GroupName>();
   const groups = groupResults(results);
@@ -92,6 +93,7 @@ export function ResultList({ query, results, onOpenItem, onOpenItinerary }: Prop
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ paddingBottom: bottomInset + 16 }}
       />
     </>

@@ -13,8 +13,8 @@ export const aboutStrings = defineStrings('about', {
   privacy: { en: 'Privacy', de: 'Datenschutz' },
   storageTitle: { en: 'Your things stay on this phone', de: 'Deine Sachen bleiben auf dem Handy' },
   storage: {
-    en: 'Saved places, itineraries, favourites and settings are stored only here. There is no account, no advertising and no analytics of ours.',
-    de: 'Gemerkte Orte, Touren, Favoriten und Einstellungen liegen nur hier. Es gibt kein Konto, keine Werbung und keine Analyse durch uns.',
+    en: 'Saved places, itineraries, favourites and settings are stored only here and, on an iPhone, in your own device backup. There is no account, no advertising and no analytics of ours.',
+    de: 'Gemerkte Orte, Touren, Favoriten und Einstellungen liegen nur hier und beim iPhone in deinem eigenen Backup. Es gibt kein Konto, keine Werbung und keine Analyse durch uns.',
   },
   requestsTitle: { en: 'What our server receives', de: 'Was unser Server erhält' },
   requests: {

@@ -30,9 +30,9 @@ describe('search', () => {
     await renderNearby();
 
     expect(getRowLabels()).toEqual([
-      'Sample restaurant 1, Open, 2 min walk · 160 m',
-      'Sample restaurant 2, Closed, 4 min walk · 320 m',
-      'Sample restaurant 3, Hours unknown, 6 min walk · 450 m',
+      'Sample restaurant 1, Open, 2 min walk · 160\u00A0m',
+      'Sample restaurant 2, Closed, 4 min walk · 320\u00A0m',
+      'Sample restaurant 3, Hours unknown, 6 min walk · 450\u00A0m',
     ]);
   });
 

@@ -11,10 +11,12 @@ import { Box, Card, Text } from '@/ui/primitives';
 import { ScreenHeader } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
 import { useBottomInset } from '@/ui/use-bottom-inset';
+import { useVerticalPan } from '@/ui/use-vertical-pan';
 
 export function EditFavouritesScreen({ navigation }: ScreenProps<'EditFavourites'>): ReactNode {
   const t = useStrings(stationStrings);
   const bottomInset = useBottomInset();
+  const panGesture = useVerticalPan();
   const favourites = useFavourites();
   const { move, remove } = useFavouriteActions();
 
@@ -36,6 +38,7 @@ export function EditFavouritesScreen({ navigation }: ScreenProps<'EditFavourites
         <ReorderableList
           data={favourites ?? []}
           keyExtractor={(favourite) => favourite.stopId}
+          panGesture={panGesture}
           onReorder={({ from, to }) => move(from, to)}
           contentContainerStyle={{ paddingBottom: bottomInset }}
           ListFooterComponent={

@@ -54,10 +54,11 @@ export function JourneyDetailScreen({
   const [camera, setCamera] = useState<{ leg?: Leg; revision: number }>({ revision: 0 });
 
   const live = useLiveJourney(openedPlan, source);
-  const plan = {
-    ...openedPlan,
-    journey: live?.data?.journey ?? toPlannedJourney(openedPlan.journey),
-  };
+  const liveJourney = live?.data?.journey;
+  // Without live data, the last answer still holds the cancellations and platforms known so far.
+  const [lastJourney, setLastJourney] = useState(openedPlan.journey);
+  if (liveJourney && liveJourney !== lastJourney) setLastJourney(liveJourney);
+  const plan = { ...openedPlan, journey: liveJourney ?? toPlannedJourney(lastJourney) };
   const headerBottom = insets.top + FLOATING_HEADER_HEIGHT;
 
   function focusLeg(leg: Leg | undefined): void {

@@ -142,6 +142,46 @@ describe('planner', () => {
     expect(services.transport.searchJourneys).not.toHaveBeenCalled();
   });
 
+  it('starts at the new position after a long time in the background', async () => {
+    const { services, setAppState } = await renderPlanner({
+      params: { to: HAUPTBAHNHOF },
+      position: KOTTBUSSER_TOR,
+    });
+    await findButton(FIRST_OPTION);
+    await setAppState('background');
+    jest.setSystemTime(NOW + 3_600_000);
+    services.location.getPosition.mockResolvedValue(ALEXANDERPLATZ);
+
+    await setAppState('active');
+
+    await findButton(/^18:45 – 19:12/);
+    expect(getLastQuery(services).from.lat).toBe(ALEXANDERPLATZ.lat);
+  });
+
+  it('keeps the start when one position update fails', async () => {
+    const { services } = await renderPlanner({
+      params: { to: HAUPTBAHNHOF },
+      position: KOTTBUSSER_TOR,
+    });
+    await findButton(FIRST_OPTION);
+    services.location.getPosition.mockRejectedValue(new Error('Test failure'));
+
+    await advanceTime(70_000);
+
+    expect(await findButton(/^17:46 – 18:13/)).toBeOnTheScreen();
+  });
+
+  it('leads back from an empty later page', async () => {
+    const searchJourneys = ({ cursor }) =>
+      answerWith(() => ({ journeys: cursor ? [] : [createJourney(3)], laterCursor: 'later' }))();
+    await renderPlanner({ transport: { searchJourneys } });
+    fireEvent.press(await findButton('Later'));
+
+    fireEvent.press(await findButton('Back to the first results'));
+
+    expect(await findButton(FIRST_OPTION)).toBeOnTheScreen();
+  });
+
   it('accepts an address as the destination', async () => {
     const address = {
       kind: 'address',
@@ -248,6 +288,20 @@ describe('journey detail', () => {
 
     expect(screen.getByText('Live data unavailable')).toBeOnTheScreen();
     expect(screen.getByText('17:56')).toBeOnTheScreen();
+  });
+
+  it('keeps a cancellation from a refresh when the connection drops', async () => {
+    const refreshJourney = answerWith(() => {
+      const journey = createJourney(3);
+      journey.legs[2].cancelled = true;
+      return { journey };
+    });
+    const { setOnline } = await renderDetail({ transport: { refreshJourney } });
+    await advanceTime(31_000);
+
+    await setOnline(false);
+
+    expect(screen.getByText('S5 from Alexanderplatz is cancelled')).toBeOnTheScreen();
   });
 
   it('searches again, with the same options, when the refresh token has expired', async () => {

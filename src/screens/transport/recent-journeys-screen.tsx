@@ -12,6 +12,7 @@ import { useStrings } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { Box, Text } from '@/ui/primitives';
 import { ScreenHeader, ScreenScrollView } from '@/ui/screen';
+import { SourceNote } from '@/ui/source-note';
 import { StateView } from '@/ui/state-view';
 
 export function RecentJourneysScreen({ navigation }: ScreenProps<'RecentJourneys'>): ReactNode {
@@ -47,6 +48,7 @@ export function RecentJourneysScreen({ navigation }: ScreenProps<'RecentJourneys
           <Text variant="caption" marginTop="s">
             {t('recentLimit', { count: MAX_RECENT_JOURNEYS })}
           </Text>
+          <SourceNote padding="none" />
         </Box>
       )}
     </ScreenScrollView>
