@@ -17,6 +17,10 @@ export default defineConfig(
     files: ['src/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-properties': [
+        'error',
+        { object: 'database', property: 'transaction', message: 'Use runTransaction.' },
+      ],
       'no-restricted-imports': [
         'error',
         {

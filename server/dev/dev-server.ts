@@ -1,11 +1,9 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { pino } from 'pino';
 
-import { createApp, type Dependencies } from '../src/app.ts';
+import { createApp } from '../src/app.ts';
 import { loadConfig } from '../src/config.ts';
-import { connectDatabase } from '../src/db/client.ts';
-import { runServer } from '../src/server.ts';
+import { createDependencies, runServer } from '../src/server.ts';
 import { createSimulatorFetch } from './simulator/simulator.ts';
 
 const SIMULATOR_DEFAULTS = { VBB_QUOTA_MULTIPLIER: '1000000', RATE_LIMIT_PER_MINUTE: '1000000' };
@@ -22,14 +20,10 @@ export async function runDevServer(databaseUrl: string): Promise<void> {
     VBB_ACCESS_ID: process.env.VBB_ACCESS_ID || 'simulator',
     DATABASE_URL: databaseUrl,
   });
-  const dependencies: Dependencies = {
+  const dependencies = createDependencies(
     config,
-    database: connectDatabase(config.DATABASE_URL),
-    logger: pino({ level: config.LOG_LEVEL, base: undefined }),
-    transportSource: isSimulated
-      ? { sourceName: 'Demo timetable', fetch: createSimulatorFetch() }
-      : { sourceName: 'VBB', fetch },
-  };
+    isSimulated ? { sourceName: 'Demo timetable', fetch: createSimulatorFetch() } : undefined,
+  );
 
   const app = new Hono()
     .use(

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
-import { resolveArgumentPath, runCommand } from '../src/cli/run-command.ts';
+import { resolveArgumentPath } from '../src/cli/path-argument.ts';
+import { runCommand } from '../src/cli/run-command.ts';
 import type { Point } from '../src/lib/geo.ts';
 import { getLineColor } from '../src/modules/stops/line-color.ts';
 import type { LineStops } from '../src/modules/stops/network-data.ts';

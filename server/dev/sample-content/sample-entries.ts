@@ -4,7 +4,7 @@ import type { DateTime } from 'luxon';
 import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
 
-import { toBerlinTime } from '../../src/modules/publishing/berlin-time.ts';
+import { toBerlinTime } from '../../src/lib/berlin-time.ts';
 import { ITEM_SCHEMAS } from '../../src/modules/publishing/content-schemas.ts';
 import type { ItemEntry } from '../../src/modules/publishing/content-types.ts';
 

@@ -3,14 +3,12 @@ import { join } from 'node:path';
 
 import simplify from 'simplify-js';
 
-import { CITY_CENTRE } from '../../src/city.ts';
-import { EARTH_RADIUS_METERS, getDistanceMeters, type Point } from '../../src/lib/geo.ts';
+import { getDistanceMeters, type Point } from '../../src/lib/geo.ts';
+import { projectPoint, unprojectPoint } from '../../src/lib/projection.ts';
 import { getLengthMeters } from './polyline.ts';
 
 const MAX_TERMINUS_DISTANCE_METERS = 300;
 const DEVIATION_TOLERANCE_METERS = 30;
-const METERS_PER_DEGREE_LAT = (EARTH_RADIUS_METERS * Math.PI) / 180;
-const METERS_PER_DEGREE_LNG = METERS_PER_DEGREE_LAT * Math.cos((CITY_CENTRE.lat * Math.PI) / 180);
 
 /** vbb-shapes stores each point as its difference from the previous one, in 1e-5 degrees. */
 export function readShapes(packagesDirectory: string): Point[][] {
@@ -62,13 +60,6 @@ export function findShape(shapes: Point[][], stops: Point[]): Point[] | undefine
     .sort((first, second) => getLengthMeters(first) - getLengthMeters(second))[0];
 }
 
-export function projectToMeters({ lat, lng }: Point): { x: number; y: number } {
-  return { x: lng * METERS_PER_DEGREE_LNG, y: lat * METERS_PER_DEGREE_LAT };
-}
-
 export function simplifyShape(shape: Point[], toleranceMeters: number): Point[] {
-  return simplify(shape.map(projectToMeters), toleranceMeters, true).map(({ x, y }) => ({
-    lat: y / METERS_PER_DEGREE_LAT,
-    lng: x / METERS_PER_DEGREE_LNG,
-  }));
+  return simplify(shape.map(projectPoint), toleranceMeters, true).map(unprojectPoint);
 }

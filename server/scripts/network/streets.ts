@@ -1,5 +1,6 @@
 import { getDistanceMeters, type Point } from '../../src/lib/geo.ts';
-import { projectToMeters, simplifyShape } from './shapes.ts';
+import { projectPoint } from '../../src/lib/projection.ts';
+import { simplifyShape } from './shapes.ts';
 
 const SAMPLE_SPACING_METERS = 10;
 const CELL_SIZE_METERS = 18;
@@ -8,7 +9,7 @@ const TOLERANCE_METERS = 6;
 const NEIGHBOUR_OFFSETS = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => ({ x, y })));
 
 function getCellKey(point: Point, offset = { x: 0, y: 0 }): string {
-  const { x, y } = projectToMeters(point);
+  const { x, y } = projectPoint(point);
   const column = Math.round(x / CELL_SIZE_METERS) + offset.x;
   const row = Math.round(y / CELL_SIZE_METERS) + offset.y;
   return `${column},${row}`;

@@ -1,5 +1,6 @@
 import { importPlaces } from '../modules/places/import/import-places.ts';
-import { resolveArgumentPath, runDatabaseCommand } from './run-command.ts';
+import { resolveArgumentPath } from './path-argument.ts';
+import { runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand(async (database) => {
   const [path, ...otherArguments] = process.argv.slice(2);

@@ -1,5 +1,3 @@
-import { resolve } from 'node:path';
-
 import { loadDatabaseUrl } from '../config.ts';
 import { connectDatabase, type Database } from '../db/client.ts';
 import { getDriverError, isAuthenticationError, isConnectionError } from '../db/errors.ts';
@@ -38,9 +36,4 @@ export function runDatabaseCommand(
     const database = connectDatabase(databaseUrl);
     await command(database, databaseUrl).finally(() => database.$client.end());
   });
-}
-
-/** npm runs scripts in the package directory; INIT_CWD is where the user typed the command. */
-export function resolveArgumentPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
 }

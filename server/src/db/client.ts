@@ -1,10 +1,12 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const CASING = 'snake_case';
 
 export function connectDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
@@ -16,5 +18,19 @@ export function connectDatabase(databaseUrl: string): Database {
   const ignoreError = (): void => undefined;
   pool.on('error', ignoreError);
   pool.on('connect', (client) => client.on('error', ignoreError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: CASING });
+}
+
+/** Drizzle's transaction on a pool never releases its connection if BEGIN fails. */
+export async function runTransaction<T>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<T>,
+  config?: PgTransactionConfig,
+): Promise<T> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle({ client, casing: CASING }).transaction(callback, config);
+  } finally {
+    client.release();
+  }
 }

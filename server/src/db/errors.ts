@@ -1,7 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-/** Socket errors, and the SQLSTATE classes for connection exceptions and server shutdown. */
-const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|08...|57P0.)$/;
+/** Socket errors, and the SQLSTATEs for connection failure, too many clients and shutdown. */
+const CONNECTION_ERROR_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08...|53300|57P0.)$/;
 
 /** node-postgres reports these failures without a code. */
 const CONNECTION_ERROR_MESSAGE =

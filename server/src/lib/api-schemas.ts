@@ -34,7 +34,10 @@ export function createTextParameter(maxLength: number): z.ZodString {
     .string()
     .min(1)
     .max(maxLength)
-    .refine((text) => !/\p{Cc}/u.test(text), 'expected text without control characters');
+    .refine(
+      (text) => !/[\p{Cc}\p{Cs}]/u.test(text),
+      'expected text without control characters or lone surrogates',
+    );
 }
 
 export const languageParameter = z.enum(LANGUAGES).default('en');

@@ -3,7 +3,7 @@ import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 
 import { getDriverError, isConnectionError } from '../db/errors.ts';
-import { ApiError } from './errors.ts';
+import { ApiError, createDatabaseUnavailableError } from './errors.ts';
 
 /** Error messages can quote query parameters, so only the type, code and stack frames are logged. */
 function describeWithoutMessage(error: Error): object {
@@ -17,9 +17,7 @@ function toApiError(error: Error, logger: Logger): ApiError {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('INVALID_PARAMETER', 'body: expected valid JSON');
   }
-  if (isConnectionError(error)) {
-    return new ApiError('DATABASE_UNAVAILABLE', 'The database is unreachable', 5);
-  }
+  if (isConnectionError(error)) return createDatabaseUnavailableError();
   logger.error({ error: describeWithoutMessage(error) }, 'unhandled error');
   return new ApiError('INTERNAL_ERROR', 'Internal server error');
 }

@@ -16,6 +16,8 @@ const STATUS_BY_CODE = {
   UPSTREAM_TIMEOUT: 504,
 } as const;
 
+const DATABASE_RETRY_AFTER_SECONDS = 5;
+
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 export const ERROR_CODES = Object.keys(STATUS_BY_CODE) as ErrorCode[];
@@ -32,4 +34,12 @@ export class ApiError extends Error {
     this.status = STATUS_BY_CODE[code];
     this.retryAfterSeconds = retryAfterSeconds;
   }
+}
+
+export function createDatabaseUnavailableError(): ApiError {
+  return new ApiError(
+    'DATABASE_UNAVAILABLE',
+    'The database is unreachable',
+    DATABASE_RETRY_AFTER_SECONDS,
+  );
 }

@@ -13,3 +13,13 @@ export function normalizeName(name: string): string {
     .replace(/ ?str(asse)?\b/g, ' str')
     .trim();
 }
+
+/** Like normalizeName, for a name that may be incomplete: "Yorckstras" becomes "yorck str". */
+export function normalizePrefix(prefix: string): string {
+  return normalizeName(prefix).replace(/(?<=\S) ?stras{0,3}e?$/, ' str');
+}
+
+/** The name from each of its words on, without spaces: "kottbussertor", "tor". */
+export function listWordSuffixes(words: string[]): string[] {
+  return words.map((_, index) => words.slice(index).join(''));
+}

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
-import { DateTime } from 'luxon';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 
 import { CITY_CENTRE, TIME_ZONE } from '../city.ts';
+import { toBerlinTime } from './berlin-time.ts';
 
 // opening_hours has no time zone option: it evaluates rules in the time zone of the process.
 process.env.TZ = TIME_ZONE;
@@ -28,11 +28,8 @@ const dayScheduleCache = new LRUCache<string, Schedule>({ max: 50_000 });
  * on a range that starts in the repeated hour of the autumn clock change.
  */
 function evaluateSchedule(value: string, firstDate: Date, lastDate: Date): Schedule {
-  const start = DateTime.fromJSDate(firstDate, { zone: TIME_ZONE }).startOf('day').toJSDate();
-  const end = DateTime.fromJSDate(lastDate, { zone: TIME_ZONE })
-    .startOf('day')
-    .plus({ days: 1 })
-    .toJSDate();
+  const start = toBerlinTime(firstDate).startOf('day').toJSDate();
+  const end = toBerlinTime(lastDate).startOf('day').plus({ days: 1 }).toJSDate();
   try {
     const intervals = new OpeningHours(value, LOCATION)
       .getOpenIntervals(start, end)

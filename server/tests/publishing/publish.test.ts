@@ -160,10 +160,20 @@ describe('itinerary', () => {
     expect(notes).toEqual(['Erste', undefined, 'Dritte']);
   });
 
-  it('adds stays and travel to the duration', async () => {
+  it('rounds the sum of stays and travel to 15 minutes', async () => {
     await publish(files);
 
-    expect((await getItem('tour')).durationMinutes).toBe(110);
+    expect((await getItem('tour')).durationMinutes).toBe(105);
+  });
+
+  it('lasts at least 15 minutes', async () => {
+    await publish({
+      'itinerary/short/item.yaml':
+        'theme: history\nstops: [{ name: Gate, lat: 52.52, lng: 13.4, stayMinutes: 5 }]',
+      'itinerary/short/en.md': createMarkdown('Short'),
+    });
+
+    expect((await getItem('short')).durationMinutes).toBe(15);
   });
 
   it('has its title in both languages', async () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { expect, it } from 'vitest';
 
-import { parseBerlinDate } from '../../src/modules/publishing/berlin-time.ts';
+import { parseBerlinDate } from '../../src/lib/berlin-time.ts';
 import { loadContent } from '../../src/modules/publishing/load-content.ts';
 import { createItem, createMarkdown, writeFiles, type Files } from '../support/test-content.ts';
 

@@ -1,22 +1,14 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { DEFAULT_SOURCES_FILE } from '../../src/cli/path-argument.ts';
 import { loadSources } from '../../src/modules/sources/source-list.ts';
+import { startLoopbackServer } from '../support/loopback-server.ts';
 import { createRss, createRssItem, useTestImport, writeSourceList } from './test-sources.ts';
 
 const { runImport, runCli } = useTestImport();
 const VALID_RSS = createRss([createRssItem()]);
-
-async function startServer(listener: RequestListener): Promise<string> {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  onTestFinished(() => server.close().closeAllConnections());
-  await once(server, 'listening');
-  return `http://127.0.0.1:${server.address().port}/feed`;
-}
 
 it.each([
   ['an HTML error page', '<html><body>Wartung</body></html>'],
@@ -51,7 +43,7 @@ it('exits with 1 when a source fails', async () => {
 describe('HTTP', () => {
   it('identifies itself', async () => {
     let userAgent;
-    const url = await startServer((request, response) => {
+    const url = await startLoopbackServer((request, response) => {
       userAgent = request.headers['user-agent'];
       response.end(VALID_RSS);
     });
@@ -62,7 +54,7 @@ describe('HTTP', () => {
   });
 
   it('decodes the charset of the Content-Type header', async () => {
-    const url = await startServer((_request, response) => {
+    const url = await startLoopbackServer((_request, response) => {
       response.setHeader('Content-Type', 'text/xml; charset=ISO-8859-1');
       response.end(Buffer.from(VALID_RSS, 'latin1'));
     });
@@ -71,13 +63,15 @@ describe('HTTP', () => {
   });
 
   it('fails on an error status', async () => {
-    const url = await startServer((_request, response) => response.writeHead(429).end(VALID_RSS));
+    const url = await startLoopbackServer((_request, response) =>
+      response.writeHead(429).end(VALID_RSS),
+    );
 
     expect((await runImport([{ url }])).results[0].error).toContain('429');
   });
 
   it('fails when the body stalls past the timeout', async () => {
-    const url = await startServer((_request, response) => response.write('<rss>'));
+    const url = await startLoopbackServer((_request, response) => response.write('<rss>'));
 
     expect((await runImport([{ url }], { timeoutMs: 50 })).results[0].error).toContain(
       'within 50 ms',
@@ -85,7 +79,7 @@ describe('HTTP', () => {
   });
 
   it('fails when the decompressed body exceeds the size limit', async () => {
-    const url = await startServer((_request, response) =>
+    const url = await startLoopbackServer((_request, response) =>
       response
         .writeHead(200, { 'Content-Encoding': 'gzip' })
         .end(gzipSync(Buffer.alloc(6_000_000))),

@@ -6,6 +6,8 @@ it.each([
   ['S+U Alexanderplatz Bhf (Berlin)', 'Alexanderplatz'],
   ['U Stadtmitte (Berlin) [U2]', 'Stadtmitte'],
   ['S+U Alexanderplatz Bhf/Gontardstr. (Berlin)', 'Alexanderplatz/Gontardstr.'],
+  ['S+U Berlin Hauptbahnhof', 'Hauptbahnhof'],
+  ['S Potsdam Hauptbahnhof', 'Potsdam Hauptbahnhof'],
   ['Berlin, Staaken Bhf', 'Staaken'],
   ['S Schönefeld (bei Berlin)', 'Schönefeld'],
   ['Bad Wilsnack, Bhf', 'Bad Wilsnack'],

@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import { expect, it, vi } from 'vitest';
 
 import { createSimulatorFetch } from '../../dev/simulator/simulator.ts';
-import { startLoopbackServer } from './support/loopback-server.ts';
+import { startLoopbackServer } from '../support/loopback-server.ts';
 import { createVbbError, useTransportApp } from './support/transport-app.ts';
 import { buildDeparture } from './support/vbb-fixtures.ts';
 

@@ -2,8 +2,8 @@ import type { RequestListener } from 'node:http';
 
 import { describe, expect, it } from 'vitest';
 
+import { startLoopbackServer } from '../support/loopback-server.ts';
 import { createTestApp, TEST_ACCESS_ID } from '../support/test-app.ts';
-import { startLoopbackServer } from './support/loopback-server.ts';
 import { advanceClock, BOARD_PATH, useTransportApp } from './support/transport-app.ts';
 import { buildDeparture, buildJourney, ZOO } from './support/vbb-fixtures.ts';
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { and, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../../db/client.ts';
+import { runTransaction, type Database, type Transaction } from '../../db/client.ts';
 import { feedClock, feedRecords } from '../../db/schema/feed.ts';
 import type { RecordKind, RecordVersion } from './feed-schemas.ts';
 
@@ -121,7 +121,7 @@ export async function writeRecords(
 
 /** Returns how many records were removed. */
 export function removeExpiredRecords(database: Database): Promise<number> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const clockMs = await lockClock(transaction);
     const tombstones = await transaction
       .select(ROW_IDENTITY)

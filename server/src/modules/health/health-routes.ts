@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { describeResponses } from '../../lib/api-schemas.ts';
-import { ApiError } from '../../lib/errors.ts';
+import { createDatabaseUnavailableError } from '../../lib/errors.ts';
 import { createRouter } from '../../lib/router.ts';
 
 const healthRoute = createRoute({
@@ -16,7 +16,7 @@ const healthRoute = createRoute({
 export function createHealthRoutes(database: Database): OpenAPIHono {
   return createRouter().openapi(healthRoute, async (context) => {
     await database.execute(sql`SELECT 1`).catch(() => {
-      throw new ApiError('DATABASE_UNAVAILABLE', 'The database is unreachable', 5);
+      throw createDatabaseUnavailableError();
     });
     return context.json({ status: 'ok' as const }, 200);
   });

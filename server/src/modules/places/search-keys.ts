@@ -1,4 +1,4 @@
-import { normalizeName } from '../../lib/normalize-name.ts';
+import { listWordSuffixes, normalizeName, normalizePrefix } from '../../lib/normalize-name.ts';
 
 const TYPO_ALPHABET = [...'abcdefghijklmnopqrstuvwxyzß'];
 const MIN_TYPO_LENGTH = 5;
@@ -11,15 +11,13 @@ export function getSearchKey(name: string): string {
 
 /** The key of a name that may be incomplete: "Oranienstra" is a prefix of "Oranienstraße". */
 export function getPrefixKey(name: string): string {
-  return getSearchKey(name).replace(/(?<=.)stras{0,2}$/, 'str');
+  return normalizePrefix(name).replaceAll(' ', '');
 }
 
 /** The key from each word of `name` on, so that a prefix search matches at any word. */
 export function getWordKeys(name: string): string[] {
   const words = normalizeName(name).split(' ');
-  return words
-    .map((_, index) => words.slice(index).join(''))
-    .filter((key) => key !== '' && key !== 'str');
+  return listWordSuffixes(words).filter((key) => key !== '' && key !== 'str');
 }
 
 /**

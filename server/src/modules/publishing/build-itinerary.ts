@@ -14,6 +14,8 @@ type Stop = ItineraryVersion['stops'][number];
 const MAX_WALKING_METERS = 1200;
 const WALKING_METERS_PER_MINUTE = 80;
 const TRANSIT_METERS_PER_MINUTE = 250;
+/** Travel times are estimates, so a duration to the minute would overstate their precision. */
+const DURATION_STEP_MINUTES = 15;
 
 function getTravelMinutes(from: Point, to: Point): number {
   const meters = getDistanceMeters(from, to);
@@ -27,7 +29,7 @@ function getDurationMinutes(stops: Stop[]): number {
     const nextStop = stops[index + 1];
     return sum + stop.stayMinutes + (nextStop ? getTravelMinutes(stop, nextStop) : 0);
   }, 0);
-  return Math.round(minutes);
+  return Math.max(1, Math.round(minutes / DURATION_STEP_MINUTES)) * DURATION_STEP_MINUTES;
 }
 
 function getTitle(translations: Translations, language: Language): string {

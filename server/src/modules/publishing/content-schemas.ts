@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CITY_BOUNDS, DISTRICTS } from '../../city.ts';
+import { getEndOfDay } from '../../lib/berlin-time.ts';
 import { isInsideBounds } from '../../lib/geo.ts';
 import {
   ERAS,
@@ -11,7 +12,6 @@ import {
   TAGS,
   VENUE_SUBCATEGORIES,
 } from '../feed/taxonomy.ts';
-import { getEndOfDay } from './berlin-time.ts';
 import type { ImageReference, ItemEntry, ItemFacts, ItineraryFacts } from './content-types.ts';
 import {
   createChoiceField,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { REGION_BOUNDS } from '../../city.ts';
+import { parseBerlinDate } from '../../lib/berlin-time.ts';
 import { normalizeName } from '../../lib/normalize-name.ts';
 import { isValidOpeningHours } from '../../lib/opening-hours.ts';
-import { parseBerlinDate } from './berlin-time.ts';
 
 // YAML is read without type guessing, so every scalar arrives here as a string.
 

@@ -1,6 +1,6 @@
+import { toBerlinTime } from '../../lib/berlin-time.ts';
 import { getOpeningIntervals } from '../../lib/opening-hours.ts';
 import type { ItemVersion } from '../feed/feed-schemas.ts';
-import { toBerlinTime } from './berlin-time.ts';
 import type { ItemFacts } from './content-types.ts';
 
 type OpeningSchedule = Pick<ItemVersion, 'openingIntervals' | 'openingIntervalsRange'>;

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import type { Database } from '../../db/client.ts';
+import { runTransaction, type Database } from '../../db/client.ts';
 import { writeRecords, type FeedChanges } from '../feed/feed-writer.ts';
 import { storeImage, type ImageUrls } from '../images/image-service.ts';
 import { buildRecords } from './build-records.ts';
@@ -52,7 +52,7 @@ export async function publishContent(
   const urlsByFileName = await storeImages(database, { ...content, entries });
   const records = await buildRecords(database, entries, urlsByFileName);
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const changes = await writeRecords(transaction, origin, records, { removeAbsent: true });
     if (changes.conflictingIds.length > 0) {
       const ids = changes.conflictingIds.join(', ');

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 
+import { DAY_MS, HOUR_MS } from '../../lib/durations.ts';
 import type { ItemEntry } from '../publishing/content-types.ts';
 import { MAX_TEASER_LENGTH } from '../publishing/field-schemas.ts';
 import type { ImportedItem } from './imported-item.ts';
 import { toLiteralMarkdown, toSingleLine } from './plain-text.ts';
 import type { Source } from './source-list.ts';
 
-const HOUR_MS = 3_600_000;
-const NEWS_RETENTION_MS = 90 * 24 * HOUR_MS;
+const NEWS_RETENTION_MS = 90 * DAY_MS;
 const DEFAULT_EVENT_DURATION_MS = 3 * HOUR_MS;
 
 /** Official headlines are often longer than an editor's may be. */

@@ -2,7 +2,8 @@ import { DateTime } from 'luxon';
 import ical, { type ParameterValue, type VEvent } from 'node-ical';
 
 import { TIME_ZONE } from '../../city.ts';
-import { getEndOfDay } from '../publishing/berlin-time.ts';
+import { getEndOfDay } from '../../lib/berlin-time.ts';
+import { DAY_MS } from '../../lib/durations.ts';
 
 export type Occurrence = {
   /** The start that the series gives this occurrence, even if it was moved. */
@@ -13,7 +14,6 @@ export type Occurrence = {
 
 const SERIES_HORIZON_DAYS = 60;
 const MAX_OCCURRENCE_COUNT = 500;
-const DAY_MS = 86_400_000;
 
 const FLOATING_TIME =
   /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)(?:;VALUE=DATE-TIME)?:(?=\d{8}T\d{6}(?!Z))/gm;

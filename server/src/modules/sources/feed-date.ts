@@ -1,4 +1,4 @@
-import { parseBerlinDate } from '../publishing/berlin-time.ts';
+import { parseBerlinDate } from '../../lib/berlin-time.ts';
 
 /** RFC 822, with the deviations of real feeds: "Sept", German names, no zone. */
 const RFC_822_DATE =

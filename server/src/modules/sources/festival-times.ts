@@ -1,7 +1,7 @@
 import type { DateTime } from 'luxon';
 
+import { getEndOfDay } from '../../lib/berlin-time.ts';
 import { getOpeningIntervals } from '../../lib/opening-hours.ts';
-import { getEndOfDay } from '../publishing/berlin-time.ts';
 
 type FestivalTimes = { startsAt: Date; endsAt: Date; openingHours?: string };
 

@@ -1,6 +1,6 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { Database } from '../../db/client.ts';
+import { runTransaction, type Database } from '../../db/client.ts';
 import { getDriverError } from '../../db/errors.ts';
 import { normalizeName } from '../../lib/normalize-name.ts';
 import { getPublicationDates } from '../feed/feed-service.ts';
@@ -80,7 +80,7 @@ async function importSource(
   const records = await buildRecords(database, entries);
   // A news feed shows only its latest entries, whereas an event list is complete.
   const removeAbsent = source.format !== 'rss';
-  const changes = await database.transaction((transaction) =>
+  const changes = await runTransaction(database, (transaction) =>
     writeRecords(transaction, origin, records, { removeAbsent }),
   );
   return { name: source.name, changes, warnings: [...parsed.warnings, ...located.warnings] };
@@ -98,7 +98,7 @@ export async function importSources(
   const results: SourceResult[] = [];
   for (const source of sources) {
     const { host } = new URL(source.url);
-    if (host && requestedHosts.has(host)) await delay(requestIntervalMs);
+    if (host && requestedHosts.has(host)) await sleep(requestIntervalMs);
     requestedHosts.add(host);
     try {
       const text = await downloadSource(source.url, timeoutMs);

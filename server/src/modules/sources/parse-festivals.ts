@@ -1,8 +1,8 @@
 import type { DateTime } from 'luxon';
 import { z } from 'zod';
 
+import { parseBerlinDate } from '../../lib/berlin-time.ts';
 import { convertHtmlToText } from '../../lib/html-to-text.ts';
-import { parseBerlinDate } from '../publishing/berlin-time.ts';
 import { isWebUrl, MAX_TEASER_LENGTH } from '../publishing/field-schemas.ts';
 import { classifyFestival, findDistrictByName, isCancellationNotice } from './classification.ts';
 import { resolveFestivalTimes } from './festival-times.ts';

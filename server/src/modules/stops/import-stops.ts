@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { Database } from '../../db/client.ts';
+import { runTransaction, type Database } from '../../db/client.ts';
 import { stops } from '../../db/schema/stops.ts';
 import { normalizeName } from '../../lib/normalize-name.ts';
 import { findParentStopIds } from './interchanges.ts';
@@ -57,7 +57,7 @@ function buildStopRows(): StopRow[] {
 /** Replaces all stops in one transaction and returns their count. */
 export async function importStops(database: Database): Promise<number> {
   const rows = buildStopRows();
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // Makes a concurrent import wait; readers keep seeing the previous stops.
     await transaction.execute(sql`LOCK TABLE ${stops} IN EXCLUSIVE MODE`);
     await transaction.delete(stops);

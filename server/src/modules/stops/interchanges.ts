@@ -9,7 +9,7 @@ const MAX_DISTANCE_METERS = 500;
 function getInterchangeKey({ vbbName }: VbbStation): string {
   const name = cleanStopName(vbbName);
   const isAtStation = /^(S|U|S\+U) /.test(vbbName);
-  return normalizeName(isAtStation ? name.replace(/^Berlin |\/.*/g, '') : name);
+  return normalizeName(isAtStation ? name.replace(/\/.*/, '') : name);
 }
 
 /** Maps the id of each stop that belongs to an interchange to the id of that interchange. */

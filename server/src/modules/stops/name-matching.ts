@@ -1,4 +1,4 @@
-import { normalizeName } from '../../lib/normalize-name.ts';
+import { listWordSuffixes, normalizePrefix } from '../../lib/normalize-name.ts';
 
 type SearchQuery = {
   words: string[];
@@ -10,7 +10,6 @@ type SearchQuery = {
 export type SearchableName = {
   words: string[];
   compactText: string;
-  /** The name from each of its words on, without spaces: "kottbussertor", "tor". */
   suffixes: string[];
 };
 
@@ -22,9 +21,6 @@ const SYNONYMS = new Map([
 /** Words that people type around a station's name, and that most stored names lack. */
 const OPTIONAL_WORDS = /^((s|u|su|[su]?bahn|[su]bahnhof|[su]bhf) )+|\b(berlin|bahnhof|bhf)\b/g;
 
-/** "Yorckstras" is on its way to "Yorckstraße", which is stored as "yorck str". */
-const INCOMPLETE_STREET_SUFFIX = /(?<=.)stras{0,3}e?$/;
-
 const MIN_TYPO_QUERY_LENGTH = 4;
 const WHOLE_NAME_FACTOR = 10;
 const PROMINENT_MATCH_FACTOR = 3;
@@ -34,7 +30,7 @@ function splitWords(text: string): string[] {
 }
 
 export function parseQuery(text: string): SearchQuery {
-  const normalizedText = normalizeName(text).replace(INCOMPLETE_STREET_SUFFIX, ' str');
+  const normalizedText = normalizePrefix(text);
   const requiredText = normalizedText.replace(OPTIONAL_WORDS, '').trim() || normalizedText;
   const words = splitWords(requiredText).map((word) => SYNONYMS.get(word) ?? word);
   const compactText = words.join('');
@@ -45,8 +41,7 @@ export function parseQuery(text: string): SearchQuery {
 
 export function toSearchableName(normalizedName: string): SearchableName {
   const words = splitWords(normalizedName);
-  const suffixes = words.map((_, index) => words.slice(index).join(''));
-  return { words, compactText: words.join(''), suffixes };
+  return { words, compactText: words.join(''), suffixes: listWordSuffixes(words) };
 }
 
 /** The factor by which a match multiplies the stop's weight; 0 without a match. */

@@ -3,5 +3,6 @@ export function cleanStopName(name: string): string {
   return name
     .replace(/ \((bei |b\.? ?)?Berlin\)| \[[^\]]*\]| Bhf\b\.?/g, '')
     .trim()
-    .replace(/^(Berlin, )?(S\+U |S |U )?|,$/g, '');
+    .replace(/^(Berlin, )?(S\+U |S |U )?|,$/g, '')
+    .replace(/^Berlin (?=Hauptbahnhof)/, '');
 }

@@ -98,8 +98,9 @@ export function createTransportRoutes(dependencies: Dependencies): OpenAPIHono {
   // The busiest route: a cache hit skips parameter validation, which takes longer than the lookup.
   router.get(departuresRoute.getRoutingPath(), async (context, next) => {
     const { req } = context;
-    const language = req.query('lang');
-    if (!language || req.query('limit') !== undefined) return next();
+    const [language, repeatedLanguage] = req.queries('lang') ?? [];
+    if (!language || repeatedLanguage !== undefined || req.query('limit') !== undefined)
+      return next();
     const board = await findCachedBoard(req.param('stopId'), language);
     return board ? sendCompressedJson(context, board) : next();
   });

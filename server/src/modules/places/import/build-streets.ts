@@ -1,10 +1,11 @@
 import type { addresses, streets } from '../../../db/schema/places.ts';
 import { getDistanceMeters, type Point } from '../../../lib/geo.ts';
+import { projectPoint } from '../../../lib/projection.ts';
 import { getHouseNumberKeys } from '../house-numbers.ts';
 import { getCentralPoint } from '../point-sets.ts';
 import { getSearchKey } from '../search-keys.ts';
 import { groupBy } from './group-by.ts';
-import { createNeighbourSearch, projectPoint } from './neighbour-search.ts';
+import { createNeighbourSearch } from './neighbour-search.ts';
 import type { AddressTags } from './tags.ts';
 
 /** Points of one street name in the same or adjacent grid cells belong to one street. */
@@ -31,7 +32,7 @@ function getMostFrequent(values: string[]): string | undefined {
 }
 
 function getCellKey(point: Point, columnOffset = 0, rowOffset = 0): string {
-  const [x, y] = projectPoint(point);
+  const { x, y } = projectPoint(point);
   const column = Math.floor(x / CELL_SIZE_METERS) + columnOffset;
   const row = Math.floor(y / CELL_SIZE_METERS) + rowOffset;
   return `${column},${row}`;

@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-import type { Database, Transaction } from '../../../db/client.ts';
+import { runTransaction, type Database, type Transaction } from '../../../db/client.ts';
 import { addresses, places, searchTerms, streets } from '../../../db/schema/places.ts';
 import type { Dataset } from './build-dataset.ts';
 
@@ -31,7 +31,7 @@ async function replaceRows<Table extends PgTable>(
 
 /** Replaces all place data in one transaction, without blocking readers. */
 export async function replaceDataset(database: Database, dataset: Dataset): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // A concurrent import waits here; otherwise the rows of both would remain.
     await transaction.execute(sql`LOCK TABLE ${places} IN EXCLUSIVE MODE`);
     await replaceRows(transaction, places, dataset.places);

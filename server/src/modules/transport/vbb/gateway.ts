@@ -1,4 +1,5 @@
 import type { Language } from '../../../lib/api-schemas.ts';
+import { DAY_MS } from '../../../lib/durations.ts';
 import { ApiError } from '../../../lib/errors.ts';
 import type { Departure, Disruption, Journey } from '../transport-schemas.ts';
 import { VbbRejection, type VbbClient } from './client.ts';
@@ -16,7 +17,7 @@ import { mapJourneyPage, mapJourneys, type JourneyResults } from './map-journey-
 import { mapRecords, removeDuplicates, type ReportProblem } from './map-records.ts';
 import { mapTrip, type TripDetails } from './map-trip.ts';
 import { departureSchema, journeyDetailSchema, messageSchema } from './response-schemas.ts';
-import { DAY_MS, formatWallTime } from './wall-clock.ts';
+import { formatWallTime } from './wall-clock.ts';
 
 // One function per VBB service: each builds the request, translates errors and maps the response.
 

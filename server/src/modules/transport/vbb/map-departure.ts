@@ -1,12 +1,13 @@
 import type { Language } from '../../../lib/api-schemas.ts';
+import { MINUTE_MS } from '../../../lib/durations.ts';
 import { cleanStopName } from '../../stops/stop-name.ts';
 import type { Departure, StopEvent } from '../transport-schemas.ts';
 import { MappingError } from './map-records.ts';
-import { mapRemarks } from './map-remarks.ts';
+import { mapBoardRemarks } from './map-remarks.ts';
 import { getLiveWallTime, mapStopEvent, MAX_EARLY_RUNNING_MS } from './map-stops.ts';
 import { isLongDistance, mapVehicle } from './map-vehicle.ts';
 import type { VbbDeparture } from './response-schemas.ts';
-import { getInstantNotAfter, getInstantNotBefore, MINUTE_MS, parseWallTime } from './wall-clock.ts';
+import { getInstantNotAfter, getInstantNotBefore, parseWallTime } from './wall-clock.ts';
 
 /** A board starts at the current minute by VBB's clock, so it can list a time just passed. */
 const BOARD_START_TOLERANCE_MS = 2 * MINUTE_MS;
@@ -49,7 +50,7 @@ export function mapDeparture(departure: VbbDeparture, board: BoardContext): Depa
   if (!vehicle) throw new MappingError('ProductAtStop: expected a line name and a known cls');
 
   const stopId = departure.mainMastExtId ?? departure.stopExtId ?? board.stopId;
-  const remarks = mapRemarks(departure);
+  const remarks = mapBoardRemarks(departure);
   if (departure.partCancelled && !departure.cancelled) {
     remarks.push(PART_CANCELLED_REMARK[board.language]);
   }

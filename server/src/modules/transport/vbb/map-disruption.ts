@@ -1,4 +1,5 @@
 import { CITY_CENTRE } from '../../../city.ts';
+import { DAY_MS } from '../../../lib/durations.ts';
 import { getBoundsAround, isInsideBounds } from '../../../lib/geo.ts';
 import type { Disruption } from '../transport-schemas.ts';
 import { MappingError, removeDuplicates } from './map-records.ts';
@@ -6,7 +7,7 @@ import { mapMessageTexts } from './map-remarks.ts';
 import { mapStopLocation } from './map-stops.ts';
 import { isLongDistance, mapLine } from './map-vehicle.ts';
 import type { VbbMessage } from './response-schemas.ts';
-import { DAY_MS, formatInstant, getInstants, parseWallTime } from './wall-clock.ts';
+import { formatInstant, getInstants, parseWallTime } from './wall-clock.ts';
 
 /** Reaches every S-Bahn terminus. */
 export const DISRUPTION_BOUNDS = getBoundsAround(CITY_CENTRE, 40_000);

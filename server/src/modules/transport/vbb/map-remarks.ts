@@ -15,25 +15,36 @@ const textsByHtml = new LRUCache<string, string>({
   memoMethod: (html) => convertHtmlToText(html),
 });
 
-export function mapMessageTexts(message: { head?: string; text?: string }): {
-  title: string;
-  text: string;
-} {
+type MessageTexts = { title: string; text: string };
+
+export function mapMessageTexts(message: { head?: string; text?: string }): MessageTexts {
   return {
     title: textsByHtml.memo(message.head ?? '').replace(/[.:]$/, ''),
     text: textsByHtml.memo(message.text ?? ''),
   };
 }
 
-export function mapRemarks({ Messages, Notes }: VbbRemarkSource): string[] {
+function listRemarks(
+  { Messages, Notes }: VbbRemarkSource,
+  formatMessage: (texts: MessageTexts) => string,
+): string[] {
   const messageTexts = (Messages?.Message ?? [])
     .filter((message) => message.act !== false)
     .map(mapMessageTexts)
-    .map(({ title, text }) =>
-      text.startsWith(title) ? text : [title, text].filter(Boolean).join(': '),
-    );
+    .map(formatMessage);
   const noteTexts = (Notes?.Note ?? [])
     .filter((note) => WARNING_NOTE_TYPES.has(note.type ?? ''))
     .map((note) => textsByHtml.memo(note.txtN ?? note.value ?? ''));
   return [...new Set([...messageTexts, ...noteTexts])].filter(Boolean);
+}
+
+export function mapRemarks(source: VbbRemarkSource): string[] {
+  return listRemarks(source, ({ title, text }) =>
+    text.startsWith(title) ? text : [title, text].filter(Boolean).join(': '),
+  );
+}
+
+/** A board's rows are narrow, so a message with a headline is reduced to it. */
+export function mapBoardRemarks(source: VbbRemarkSource): string[] {
+  return listRemarks(source, ({ title, text }) => title || text);
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../lib/durations.ts';
 import { cleanStopName } from '../../stops/stop-name.ts';
 import type { StopLocation } from '../../stops/stops-schemas.ts';
 import type { StopEvent, Stopover } from '../transport-schemas.ts';
@@ -7,7 +8,6 @@ import {
   formatInstant,
   getInstantNotBefore,
   getWallTime,
-  MINUTE_MS,
   parseWallTime,
   parseWallTimeNear,
 } from './wall-clock.ts';

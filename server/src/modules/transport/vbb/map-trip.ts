@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../lib/durations.ts';
 import type { Trip } from '../transport-schemas.ts';
 import { mapPolyline } from './map-polyline.ts';
 import { MappingError } from './map-records.ts';
@@ -6,7 +7,6 @@ import { getPlannedWallTimes, listCalls, mapStopovers } from './map-stops.ts';
 import { mapVehicle } from './map-vehicle.ts';
 import type { VbbJourneyDetail } from './response-schemas.ts';
 import { resolveTimeline } from './timeline.ts';
-import { HOUR_MS } from './wall-clock.ts';
 
 export type TripDetails = Omit<Trip, 'fetchedAt' | 'sourceName'>;
 

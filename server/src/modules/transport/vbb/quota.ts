@@ -53,10 +53,14 @@ function addToCounters(
     .returning();
 }
 
+export function getHourlyLimit(service: VbbService, config: VbbConfig): number {
+  return HOURLY_LIMITS[service][config.VBB_TIER] * config.VBB_QUOTA_MULTIPLIER;
+}
+
 export function createQuota(database: Database, config: VbbConfig): ConsumeQuota {
   return async (service, quotaPercent) => {
     const now = DateTime.now().setZone(TIME_ZONE);
-    const hourlyLimit = HOURLY_LIMITS[service][config.VBB_TIER] * config.VBB_QUOTA_MULTIPLIER;
+    const hourlyLimit = getHourlyLimit(service, config);
     const exceededCounters = (await addToCounters(database, service, now, 1)).filter(
       ({ period, requestCount }) =>
         requestCount > (hourlyLimit * PERIOD_FACTORS[period] * quotaPercent) / 100,

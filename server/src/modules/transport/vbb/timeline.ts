@@ -1,4 +1,5 @@
-import { getInstants, MINUTE_MS } from './wall-clock.ts';
+import { MINUTE_MS } from '../../../lib/durations.ts';
+import { getInstants } from './wall-clock.ts';
 
 /** How far a journey may lie on the wrong side of its time reference, as a delayed one does. */
 const REFERENCE_TOLERANCE_MS = 5 * MINUTE_MS;

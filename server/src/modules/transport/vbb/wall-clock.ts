@@ -2,13 +2,10 @@ import { LRUCache } from 'lru-cache';
 import { IANAZone } from 'luxon';
 
 import { TIME_ZONE } from '../../../city.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../lib/durations.ts';
 
 // A "wall time" is a Berlin date and time without an offset, stored as if it were UTC.
 // An "instant" is a real point in time. Both are in milliseconds since 1970.
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 const zone = IANAZone.create(TIME_ZONE);
 

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { TIME_ZONE } from '../../city.ts';
+import { TIME_ZONE } from '../city.ts';
 
 type ParsedDate = { dateTime: DateTime; hasTime: boolean };
 

@@ -1,1 +1,0 @@
-ALTER TABLE "stops" ADD COLUMN "parent_stop_id" text;
