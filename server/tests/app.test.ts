@@ -88,3 +88,14 @@ describe('configuration', () => {
     expect(() => loadDatabaseUrl({ NODE_ENV: 'production' })).toThrow(/DATABASE_URL/);
   });
 });
+
+it.each([
+  '/transport/stops?query=alex',
+  '/transport/stops/nearby?lat=52.52&lng=13.405',
+  '/places?lat=52.52&lng=13.405&radius=500&category=cafe',
+  '/places/search?query=oranien',
+])('keeps %s out of HTTP caches', async (path) => {
+  const { status, headers } = await createTestApp(database).getJson(path);
+
+  expect([status, headers.get('Cache-Control')]).toEqual([200, 'no-store']);
+});

@@ -9,6 +9,7 @@ import {
   pointParameters,
   searchParameters,
 } from '../../lib/api-schemas.ts';
+import { forbidCaching } from '../../lib/forbid-caching.ts';
 import { createRouter } from '../../lib/router.ts';
 import { findNearbyPlaces } from './nearby-places.ts';
 import { nearbyPlaceSchema, placeCategorySchema, placeMatchSchema } from './places-schemas.ts';
@@ -42,7 +43,7 @@ const searchPlacesRoute = createRoute({
 
 export function createPlacesRoutes(database: Database): OpenAPIHono {
   const router = createRouter();
-  router.use('/places/*', compress());
+  router.use('/places/*', compress(), forbidCaching);
   return router
     .openapi(nearbyPlacesRoute, async (context) => {
       const places = await findNearbyPlaces(database, context.req.valid('query'), new Date());

@@ -4,6 +4,7 @@ import { etag } from 'hono/etag';
 
 import type { Database } from '../../db/client.ts';
 import { describeResponses, pointParameters, searchParameters } from '../../lib/api-schemas.ts';
+import { forbidCaching } from '../../lib/forbid-caching.ts';
 import { createRouter } from '../../lib/router.ts';
 import { findNearbyStops } from './nearby-stops.ts';
 import { readRailNetwork } from './network-data.ts';
@@ -14,7 +15,7 @@ const searchStopsRoute = createRoute({
   method: 'get',
   path: '/transport/stops',
   operationId: 'searchStops',
-  middleware: compress(),
+  middleware: [compress(), forbidCaching],
   request: { query: searchParameters },
   responses: describeResponses(
     'Matching stops, best first',
@@ -26,7 +27,7 @@ const nearbyStopsRoute = createRoute({
   method: 'get',
   path: '/transport/stops/nearby',
   operationId: 'findNearbyStops',
-  middleware: compress(),
+  middleware: [compress(), forbidCaching],
   request: { query: z.object(pointParameters) },
   responses: describeResponses(
     'Up to 10 stops within 1 km, nearest first',
