@@ -53,6 +53,8 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--disable-quic',
+        // Without a graphics card, software compositing is several times faster than emulated GL.
+        '--disable-gpu',
       ],
     },
   },

@@ -1,7 +1,7 @@
 import type { LocationPermission, LocationService } from '@/services/location-service';
-import { openNativeDatabase } from '@/services/native/native-database';
 import type { DeviceServices } from '@/services/services';
 
+import { openBrowserDatabase } from './browser-database';
 import { BrowserDateTimeField } from './browser-date-time-field';
 import { LeafletMapView } from './map/leaflet-map-view';
 
@@ -38,7 +38,7 @@ function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => v
 
 /** Stand-ins for the parts of the phone that a browser lacks. */
 export const browserServices: DeviceServices = {
-  openDatabase: openNativeDatabase,
+  openDatabase: openBrowserDatabase,
   location: browserLocation,
   subscribeToConnectivity,
   confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),

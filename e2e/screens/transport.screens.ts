@@ -99,6 +99,18 @@ test.describe('with location', () => {
   });
 });
 
+test('a journey with a cancelled leg', async ({ app, page }) => {
+  await page.route(`${API_URL}/transport/journeys?*`, async (route) => {
+    const json = await (await route.fetch()).json();
+    json.journeys[0].legs.find((leg) => !leg.walking).cancelled = true;
+    await route.fulfill({ json });
+  });
+  await app.open('JourneyPlanner', { from: ALEXANDERPLATZ, to: HAMBURGER_BAHNHOF });
+  await app.getButton(JOURNEY_OPTION).first().click();
+  await expect(app.getButton('Find alternatives', 'Alternativen')).toBeVisible();
+  await app.capture('journey-cancelled');
+});
+
 test('transport without location', async ({ app, page }) => {
   await app.open('Transport');
   await expect(page.getByRole('group', { name: /^\w+ (to|Richtung) / }).first()).toBeVisible();
@@ -156,7 +168,7 @@ test('errors', async ({ app }) => {
   await app.failRequests('/transport');
   for (const [name, screen, params] of LIVE_SCREENS) {
     await app.open(screen, params);
-    await expect(app.getButton('Retry', 'Erneut versuchen')).toBeVisible();
+    await expect(app.getText('Live data unavailable', 'Keine Live-Daten').first()).toBeVisible();
     await app.capture(`${name}-error`);
   }
 });

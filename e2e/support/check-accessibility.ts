@@ -9,6 +9,9 @@ const BROWSER_ONLY_RULES = ['document-title', 'scrollable-region-focusable', 'ar
 /** Checks roles, labels, states and contrast with axe, and the size of every control. */
 export async function checkAccessibility(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each check; the app has no frames that need it.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();

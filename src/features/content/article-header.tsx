@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PageHeadline } from '@/ui/page-headline';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 
@@ -13,9 +14,7 @@ export function ArticleHeader({ item, kicker, caption }: Props): ReactNode {
   return (
     <Box gap="s" paddingHorizontal="l">
       <Text variant="kicker">{kicker}</Text>
-      <Text variant="pageHeadline" role="heading" android_hyphenationFrequency="normal">
-        {item.title}
-      </Text>
+      <PageHeadline title={item.title} />
       {item.teaser ? (
         <Text variant="article" fontSize={18} lineHeight={26} color="textMuted">
           {item.teaser}

@@ -93,7 +93,15 @@ export function StationCardList({
         );
       case 'nearbyState':
         if (nearby.failure) return <UnavailableState query={nearby} isCompact />;
-        if (!nearby.results) return <StationCardSkeleton departureCount={DEPARTURE_COUNT} />;
+        if (!nearby.results) {
+          return (
+            <Box gap="s">
+              {[0, 1, 2].map((key) => (
+                <StationCardSkeleton key={key} departureCount={DEPARTURE_COUNT} />
+              ))}
+            </Box>
+          );
+        }
         return (
           <StateView
             icon="map-marker-off-outline"

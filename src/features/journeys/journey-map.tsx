@@ -77,13 +77,13 @@ export function JourneyMap({
       id: 'start',
       position: routePoints[0] ?? from,
       label: `${t('start')}: ${from.name || t('currentLocation')}`,
-      appearance: { kind: 'station', isEmphasised: true },
+      appearance: { kind: 'station' },
     },
     {
       id: 'destination',
       position: routePoints.at(-1) ?? to,
       label: `${t('destination')}: ${to.name || t('currentLocation')}`,
-      appearance: { kind: 'pin', icon: 'flag-checkered', color: 'posterInk' },
+      appearance: { kind: 'station', isEmphasised: true },
     },
   ];
 

@@ -96,3 +96,15 @@ it('lists an address before stops, and stops before streets', () => {
 
   expect(kinds).toEqual(['address', 'stop', 'street']);
 });
+
+it('lists a street in Berlin before a stop in a distant town', () => {
+  const distantStop = { ...ALEXANDERPLATZ, name: 'Prenzlau, Alexanderhof', lat: 53.32, lng: 13.9 };
+
+  const [firstMatch] = mergeMatches(
+    'alexander',
+    [distantStop],
+    [{ kind: 'street', name: 'Alexanderstraße' }],
+  );
+
+  expect(firstMatch.kind).toBe('street');
+});

@@ -79,11 +79,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
             {formatDirection(leg) || leg.destination}
           </Text>
           <Text variant="caption">
-            {joinParts([
-              leg.replacedProduct && tLine('replacementBus'),
-              duration,
-              !hasStopovers && stopCount,
-            ])}
+            {joinParts([leg.replacedProduct && tLine('replacementBus'), duration])}
           </Text>
         </Touchable>
         {hasStopovers && (

@@ -4,22 +4,29 @@ import {
   useStopSearch,
   type RemoteList,
 } from '@/features/stations/station-queries';
+import { CITY_CENTRE } from '@/lib/city';
+import { getDistanceMeters } from '@/lib/geo';
 import { normalizeText } from '@/lib/normalize-text';
 import { useServices } from '@/services/services';
 
 /** Stops that come before addresses and places, unless the query has a house number. */
 const LEADING_STOP_COUNT = 5;
+/** A street in Berlin comes before a stop of the same name in a distant town. */
+const LEADING_STOP_RADIUS_METERS = 20_000;
 
 export type EndpointMatch = (Stop & { kind: 'stop' }) | PlaceMatch;
 
 /** Exact names first, then addresses, the best stops, streets and places, and the other stops. */
 export function mergeMatches(query: string, stops: Stop[], places: PlaceMatch[]): EndpointMatch[] {
   const stopMatches = stops.map((stop) => ({ ...stop, kind: 'stop' as const }));
+  const leadingStops = stopMatches
+    .filter((stop) => getDistanceMeters(stop, CITY_CENTRE) <= LEADING_STOP_RADIUS_METERS)
+    .slice(0, LEADING_STOP_COUNT);
   const matches: EndpointMatch[] = [
     ...places.filter((place) => place.kind === 'address'),
-    ...stopMatches.slice(0, LEADING_STOP_COUNT),
+    ...leadingStops,
     ...places.filter((place) => place.kind !== 'address'),
-    ...stopMatches.slice(LEADING_STOP_COUNT),
+    ...stopMatches.filter((stop) => !leadingStops.includes(stop)),
   ];
   const isExact = (match: EndpointMatch): boolean =>
     normalizeText(match.name) === normalizeText(query);

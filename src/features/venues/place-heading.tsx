@@ -9,6 +9,7 @@ import { getItemType } from '@/features/listings/filters';
 import { useLocation } from '@/features/location/use-location';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDistance, joinParts } from '@/lib/format';
+import { PageHeadline } from '@/ui/page-headline';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Tag } from '@/ui/tag';
 
@@ -29,9 +30,7 @@ export function PlaceHeading({ item }: { item: ContentSummary }): ReactNode {
       <Text variant="kicker">
         {joinParts([getLabel(getItemType(item)), getDistrictName(item.district)])}
       </Text>
-      <Text variant="pageHeadline" role="heading">
-        {item.title}
-      </Text>
+      <PageHeadline title={item.title} />
       {status || text || distance ? (
         <Text variant="teaser">
           {status ? (

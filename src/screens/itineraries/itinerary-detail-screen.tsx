@@ -25,6 +25,7 @@ import { useLanguage, useStrings } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { PageHeadline } from '@/ui/page-headline';
 import { Box, Card, Divider, Row, Text } from '@/ui/primitives';
 import { ScreenHeader } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
@@ -80,9 +81,7 @@ export function ItineraryDetailScreen({
         />
         <Box padding="l" gap="xs">
           <Text variant="kicker">{getLabel(theme)}</Text>
-          <Text variant="pageHeadline" role="heading">
-            {itinerary.title[language]}
-          </Text>
+          <PageHeadline title={itinerary.title[language]} />
           <Text variant="teaser">{itinerary.teaser}</Text>
           <ItineraryFacts itinerary={itinerary} />
         </Box>
