@@ -16,6 +16,7 @@ import { journeyStrings } from './journeys.i18n';
 
 const DASHED_WIDTH = 3;
 const CAPTION_REACH_METERS = 1200;
+const MIN_CAPTION_GAP_METERS = 200;
 
 function createLegLines(leg: Leg, index: number, walkColor: string): MapLine[] {
   const { polyline, lineColor } = leg;
@@ -29,7 +30,8 @@ function createLegLines(leg: Leg, index: number, walkColor: string): MapLine[] {
 function getCaptionSide(station: Point, routePoints: Point[]): 'above' | 'below' {
   const isClose = (point: Point): boolean =>
     getDistanceMeters(point, station) < CAPTION_REACH_METERS;
-  const hasCloseEnd = (point: Point): boolean => isClose(point) && point.lat !== station.lat;
+  const hasCloseEnd = (point: Point): boolean =>
+    isClose(point) && getDistanceMeters(point, station) > MIN_CAPTION_GAP_METERS;
   const closeEnds = [...routePoints.slice(0, 1), ...routePoints.slice(-1)].filter(hasCloseEnd);
   const obstacles = closeEnds.length > 0 ? closeEnds : routePoints.filter(isClose);
   const latOffset = obstacles.reduce((sum, point) => sum + point.lat - station.lat, 0);

@@ -3,7 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { TransportSourceNote, UnavailableState } from '@/features/live-data/live-states';
 import type { LiveFailure } from '@/features/live-data/use-live-query';
 import { updateSettings } from '@/features/settings/settings-store';
-import { useStrings } from '@/i18n/i18n';
+import { useLanguage, useStrings } from '@/i18n/i18n';
+import { formatDistance, formatDuration } from '@/lib/format';
+import { getDistanceMeters, getWalkingMinutes } from '@/lib/geo';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Box, Row } from '@/ui/primitives';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
@@ -58,6 +61,24 @@ function NoJourneyState({ search }: { search: JourneySearch }): ReactNode {
   );
 }
 
+/** What can be said about a journey without a timetable. */
+function DistanceBanner({ search }: { search: JourneySearch }): ReactNode {
+  const t = useStrings(plannerStrings);
+  const language = useLanguage();
+  const meters = getDistanceMeters(search.from, search.to);
+  return (
+    <Banner
+      icon="walk"
+      title={t('straightLine', { distance: formatDistance(meters, language) })}
+      message={t('walkingEstimate', {
+        duration: formatDuration(getWalkingMinutes(meters), language),
+      })}
+      marginHorizontal="l"
+      marginTop="s"
+    />
+  );
+}
+
 type Props = {
   /** Identifies the search. Pass it as `key` too, so that a new search starts at its first page. */
   searchKey: string;
@@ -86,7 +107,14 @@ export function JourneyResults({
   function renderContent(): ReactNode {
     if (results.status === 'loading') return <JourneyOptionsSkeleton />;
     if (results.status === 'unavailable') {
-      if (!isSearchProblem(results.failure)) return <UnavailableState query={results} />;
+      if (!isSearchProblem(results.failure)) {
+        return (
+          <>
+            <DistanceBanner search={search} />
+            <UnavailableState query={results} />
+          </>
+        );
+      }
       const { icon, title, message } = SEARCH_PROBLEMS[results.failure];
       return <StateView icon={icon} title={t(title)} message={t(message)} />;
     }

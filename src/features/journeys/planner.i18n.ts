@@ -20,6 +20,8 @@ export const plannerStrings = defineStrings('planner', {
   earlier: { en: 'Earlier', de: 'Früher' },
   later: { en: 'Later', de: 'Später' },
   backToResults: { en: 'Back to the first results', de: 'Zurück zu den ersten Verbindungen' },
+  straightLine: { en: '{{distance}} in a straight line', de: '{{distance}} Luftlinie' },
+  walkingEstimate: { en: 'At least {{duration}} on foot', de: 'Mindestens {{duration}} zu Fuß' },
   recentSearches: { en: 'Recent searches', de: 'Zuletzt gesucht' },
   hintTitle: { en: 'Where to?', de: 'Wohin geht’s?' },
   hintMessage: {

@@ -171,6 +171,13 @@ describe('planner', () => {
     expect(await findButton(/^17:46 – 18:13/)).toBeOnTheScreen();
   });
 
+  it('gives the distance and the walking time while offline', async () => {
+    await renderPlanner({ isOnline: false });
+
+    expect(screen.getByText('4.4 km in a straight line')).toBeOnTheScreen();
+    expect(screen.getByText('At least 55 min on foot')).toBeOnTheScreen();
+  });
+
   it('leads back from an empty later page', async () => {
     const searchJourneys = ({ cursor }) =>
       answerWith(() => ({ journeys: cursor ? [] : [createJourney(3)], laterCursor: 'later' }))();
