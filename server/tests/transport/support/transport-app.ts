@@ -6,7 +6,7 @@ import { createTestApp } from '../../support/test-app.ts';
 import { useTestDatabase } from '../../support/test-database.ts';
 import { ALEXANDERPLATZ, STATIONS, ZOO } from './vbb-fixtures.ts';
 
-export const NOW = '2027-01-11T12:00:00+01:00';
+const NOW = '2027-01-11T12:00:00+01:00';
 export const BOARD_PATH = `/transport/stops/${ALEXANDERPLATZ}/departures`;
 export const JOURNEYS_PATH = `/transport/journeys?from=${ALEXANDERPLATZ}&to=${ZOO}`;
 
