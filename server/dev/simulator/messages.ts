@@ -1,4 +1,4 @@
-import type { Language } from '../../src/lib/api-schemas.ts';
+import type { Language } from '../../src/lib/languages.ts';
 import { formatWallClock, getCurrentMinute, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './clock.ts';
 import { formatProduct } from './format-vehicle.ts';
 import { getStations, routes, type Call, type Route, type RouteStop } from './network.ts';

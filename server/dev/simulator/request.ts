@@ -1,5 +1,5 @@
 import type { Product } from '../../src/city.ts';
-import type { Language } from '../../src/lib/api-schemas.ts';
+import type { Language } from '../../src/lib/languages.ts';
 import { formatWallClock, getCurrentMinute, MINUTES_PER_DAY, parseWallClock } from './clock.ts';
 import { PRODUCT_CLASSES } from './format-vehicle.ts';
 

@@ -1,4 +1,4 @@
-import type { Language } from '../../src/lib/api-schemas.ts';
+import type { Language } from '../../src/lib/languages.ts';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './clock.ts';
 
 export type SampleDisruption = {

@@ -2,9 +2,7 @@ import { z, type RouteConfig } from '@hono/zod-openapi';
 
 import { PRODUCTS } from '../city.ts';
 import { ERROR_CODES } from './errors.ts';
-
-export const LANGUAGES = ['en', 'de'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import { LANGUAGES } from './languages.ts';
 
 export const languageSchema = z.enum(LANGUAGES).openapi('Language');
 export const productSchema = z.enum(PRODUCTS).openapi('Product');

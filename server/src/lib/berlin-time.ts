@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { TIME_ZONE } from '../city.ts';
+import { BERLIN_ZONE } from './berlin-zone.ts';
 
 type ParsedDate = { dateTime: DateTime; hasTime: boolean };
 
@@ -21,7 +21,7 @@ const DATE_FORMATS = [
 ];
 
 export function toBerlinTime(date: Date): DateTime {
-  return DateTime.fromJSDate(date, { zone: TIME_ZONE });
+  return DateTime.fromJSDate(date, { zone: BERLIN_ZONE });
 }
 
 function convertToIso(text: string): string | undefined {
@@ -40,7 +40,7 @@ export function parseBerlinDate(text: string): ParsedDate | undefined {
   const isoText = convertToIso(text.trim().replace(/\s+/g, ' '));
   if (!isoText) return undefined;
 
-  const dateTime = DateTime.fromISO(isoText, { zone: TIME_ZONE });
+  const dateTime = DateTime.fromISO(isoText, { zone: BERLIN_ZONE });
   if (!dateTime.isValid || dateTime.year < 1970 || dateTime.year > 2199) return undefined;
 
   // 02:00 to 02:59 occurs twice in October, and Luxon's choice depends on the current season.

@@ -2,7 +2,7 @@ import { and, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
 import { feedRecords } from '../../db/schema/feed.ts';
-import type { Language } from '../../lib/api-schemas.ts';
+import type { Language } from '../../lib/languages.ts';
 import type { FeedPage, ItemVersion, ItineraryVersion, RecordVersion } from './feed-schemas.ts';
 
 const PAGE_SIZE = 500;

@@ -1,5 +1,5 @@
-import type { Language } from '../../lib/api-schemas.ts';
 import { getDistanceMeters, type Point } from '../../lib/geo.ts';
+import type { Language } from '../../lib/languages.ts';
 import type { ItineraryVersion } from '../feed/feed-schemas.ts';
 import type {
   ItemEntry,

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/client.ts';
-import { LANGUAGES, type Language } from '../../lib/api-schemas.ts';
+import { LANGUAGES, type Language } from '../../lib/languages.ts';
 import type { ContentImage, ItemVersion, RecordVersion } from '../feed/feed-schemas.ts';
 import type { FeedRecord } from '../feed/feed-writer.ts';
 import type { ImageUrls } from '../images/image-service.ts';
@@ -87,7 +87,9 @@ export async function buildRecords(
     const versions = buildVersions(entry, (lang, { title, teaser, body, priceNote }) => {
       const images = buildImages(entry, lang, urlsByFileName);
       const imageUrls = images.map(({ url }) => url);
-      return { ...sharedFields, lang, title, teaser, body, priceNote, images, imageUrls };
+      const translatedFields = { lang, title, teaser, body, priceNote, images, imageUrls };
+      // Object spread is several times slower here on Node 20.
+      return Object.assign({}, sharedFields, translatedFields);
     });
     return { id: entry.id, kind: 'item', expiresAt: entry.expiresAt, ...versions };
   });

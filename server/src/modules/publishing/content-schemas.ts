@@ -154,13 +154,14 @@ const storySchema = createFieldsSchema({
     }
   });
 
+/** Compiled, like itemFrontMatterSchema, because a directory can hold thousands of items. */
 export const ITEM_SCHEMAS: Record<ItemEntry['type'], z.ZodType<ItemFacts>> = {
-  news: createArticleSchema(NEWS_CATEGORIES),
-  essential: createArticleSchema(ESSENTIAL_CATEGORIES),
-  venue: venueSchema,
-  event: eventSchema,
-  weekend_pick: weekendPickSchema,
-  history_story: storySchema,
+  news: z.compile(createArticleSchema(NEWS_CATEGORIES)),
+  essential: z.compile(createArticleSchema(ESSENTIAL_CATEGORIES)),
+  venue: z.compile(venueSchema),
+  event: z.compile(eventSchema),
+  weekend_pick: z.compile(weekendPickSchema),
+  history_story: z.compile(storySchema),
 };
 
 const stopSchema = createFieldsSchema({
@@ -190,10 +191,12 @@ const summaryFields = {
   teaser: createTextField(MAX_TEASER_LENGTH),
 };
 
-export const itemFrontMatterSchema = createFieldsSchema({
-  ...summaryFields,
-  priceNote: createTextField(200).optional(),
-});
+export const itemFrontMatterSchema = z.compile(
+  createFieldsSchema({
+    ...summaryFields,
+    priceNote: createTextField(200).optional(),
+  }),
+);
 
 export const itineraryFrontMatterSchema = createFieldsSchema({
   ...summaryFields,

@@ -1,6 +1,6 @@
 import type { District } from '../../city.ts';
-import type { Language } from '../../lib/api-schemas.ts';
 import type { Point } from '../../lib/geo.ts';
+import type { Language } from '../../lib/languages.ts';
 import type { ContentItem } from '../feed/feed-schemas.ts';
 
 /** `file` is relative to the content directory. */

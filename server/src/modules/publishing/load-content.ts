@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { LANGUAGES } from '../../lib/api-schemas.ts';
+import { LANGUAGES } from '../../lib/languages.ts';
 import { findImageProblem, MAX_IMAGE_BYTES } from '../images/image-conversion.ts';
 import type { Content, ContentEntry, ContentProblem } from './content-types.ts';
 import {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { z } from 'zod';
 
-import { LANGUAGES } from '../../lib/api-schemas.ts';
+import { LANGUAGES } from '../../lib/languages.ts';
 import { CONTENT_TYPES } from '../feed/taxonomy.ts';
 import {
   ITEM_SCHEMAS,

@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
 
 import { DISTRICTS } from '../../city.ts';
-import { LANGUAGES } from '../../lib/api-schemas.ts';
+import { LANGUAGES } from '../../lib/languages.ts';
 import { EVENT_CATEGORIES, NEWS_CATEGORIES, TAGS } from '../feed/taxonomy.ts';
 import {
   createChoiceField,

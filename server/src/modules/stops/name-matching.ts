@@ -2,8 +2,13 @@ import { listWordSuffixes, normalizePrefix } from '../../lib/normalize-name.ts';
 
 type SearchQuery = {
   words: string[];
+  /** A space and the first word. The `indexText` of each match without a typo contains it. */
+  wordStart: string;
   compactText: string;
-  /** The text before and after the middle letter. One typo leaves one of them intact. */
+  /**
+   * The text before and after the middle letter. One typo leaves one of them intact.
+   * Empty if the query is too short for a search with typos.
+   */
   halves: string[];
 };
 
@@ -11,6 +16,8 @@ export type SearchableName = {
   words: string[];
   compactText: string;
   suffixes: string[];
+  /** Each suffix after a space: " kottbussertor tor". */
+  indexText: string;
 };
 
 const SYNONYMS = new Map([
@@ -35,13 +42,17 @@ export function parseQuery(text: string): SearchQuery {
   const words = splitWords(requiredText).map((word) => SYNONYMS.get(word) ?? word);
   const compactText = words.join('');
   const middleIndex = Math.floor(compactText.length / 2);
-  const halves = [compactText.slice(0, middleIndex), compactText.slice(middleIndex + 1)];
-  return { words, compactText, halves };
+  const halves =
+    compactText.length < MIN_TYPO_QUERY_LENGTH
+      ? []
+      : [compactText.slice(0, middleIndex), compactText.slice(middleIndex + 1)];
+  return { words, wordStart: ` ${words[0] ?? ''}`, compactText, halves };
 }
 
 export function toSearchableName(normalizedName: string): SearchableName {
   const words = splitWords(normalizedName);
-  return { words, compactText: words.join(''), suffixes: listWordSuffixes(words) };
+  const suffixes = listWordSuffixes(words);
+  return { words, compactText: words.join(''), suffixes, indexText: ['', ...suffixes].join(' ') };
 }
 
 /** The factor by which a match multiplies the stop's weight; 0 without a match. */
@@ -70,10 +81,8 @@ function startsWithTypo(text: string, prefix: string): boolean {
   );
 }
 
-/** Like rateMatch, for a query with one typo. */
-export function rateTypoMatch(name: SearchableName, { compactText, halves }: SearchQuery): number {
-  if (compactText.length < MIN_TYPO_QUERY_LENGTH) return 0;
-  if (!halves.some((half) => name.compactText.includes(half))) return 0;
+/** Like rateMatch, for a query with one typo and a `name` that contains one of its `halves`. */
+export function rateTypoMatch(name: SearchableName, { compactText }: SearchQuery): number {
   if (startsWithTypo(name.compactText, compactText)) {
     const isWholeName = name.compactText.length <= compactText.length + 1;
     return isWholeName ? WHOLE_NAME_FACTOR : PROMINENT_MATCH_FACTOR;

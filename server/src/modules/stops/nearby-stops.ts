@@ -1,8 +1,9 @@
 import { and, between, isNull } from 'drizzle-orm';
+import Flatbush from 'flatbush';
 
 import type { Database } from '../../db/client.ts';
 import { stops } from '../../db/schema/stops.ts';
-import { getBoundsAround, getDistanceMeters, isInsideBounds, type Point } from '../../lib/geo.ts';
+import { getBoundsAround, getDistanceMeters, type Bounds, type Point } from '../../lib/geo.ts';
 import { toStop } from './stop-row.ts';
 import type { NearbyStop, Stop } from './stops-schemas.ts';
 
@@ -12,17 +13,25 @@ const STATION_RADIUS_METERS = 1500;
 const STATION_COUNT = 3;
 const RAIL_STATION_COUNT = 2;
 
-function compareByDistance(first: NearbyStop, second: NearbyStop): number {
+type StopDistance = { stop: Stop; distanceMeters: number };
+
+function compareByDistance(first: StopDistance, second: StopDistance): number {
   return first.distanceMeters - second.distanceMeters;
 }
 
-function selectWithinRadius(candidates: Stop[], centre: Point, radiusMeters: number): NearbyStop[] {
-  const bounds = getBoundsAround(centre, radiusMeters);
+function selectWithinRadius(
+  candidates: Stop[],
+  centre: Point,
+  radiusMeters: number,
+): StopDistance[] {
   return candidates
-    .filter((stop) => isInsideBounds(stop, bounds))
-    .map((stop) => ({ ...stop, distanceMeters: Math.round(getDistanceMeters(centre, stop)) }))
-    .filter((stop) => stop.distanceMeters <= radiusMeters)
+    .map((stop) => ({ stop, distanceMeters: Math.round(getDistanceMeters(centre, stop)) }))
+    .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
     .sort(compareByDistance);
+}
+
+function toNearbyStop({ stop, distanceMeters }: StopDistance): NearbyStop {
+  return { ...stop, distanceMeters };
 }
 
 export async function findNearbyStops(database: Database, centre: Point): Promise<NearbyStop[]> {
@@ -38,11 +47,26 @@ export async function findNearbyStops(database: Database, centre: Point): Promis
       ),
     );
   const nearbyStops = selectWithinRadius(rows.map(toStop), centre, NEARBY_RADIUS_METERS);
-  return nearbyStops.slice(0, NEARBY_STOP_COUNT);
+  return nearbyStops.slice(0, NEARBY_STOP_COUNT).map(toNearbyStop);
 }
 
-function isRailStation({ products }: Stop): boolean {
+function isRailStation({ stop: { products } }: StopDistance): boolean {
   return products.includes('subway') || products.includes('suburban');
+}
+
+/** The search returns its results in the order of `indexedStops`. */
+function createBoundsSearch(indexedStops: Stop[]): (bounds: Bounds) => Stop[] {
+  if (indexedStops.length === 0) return () => [];
+
+  const tree = new Flatbush(indexedStops.length);
+  for (const { lat, lng } of indexedStops) tree.add(lng, lat);
+  tree.finish();
+  return ({ south, west, north, east }) =>
+    tree
+      .search(west, south, east, north)
+      .sort((first, second) => first - second)
+      .map((index) => indexedStops[index])
+      .filter((stop) => stop !== undefined);
 }
 
 /**
@@ -58,12 +82,15 @@ export async function loadNearestStationFinder(
     .where(isNull(stops.parentStopId))
     .orderBy(stops.stopId);
   const servedStops = rows.map(toStop).filter((stop) => stop.lines.length > 0);
+  const searchBounds = createBoundsSearch(servedStops);
 
   return (point) => {
-    const nearbyStops = selectWithinRadius(servedStops, point, STATION_RADIUS_METERS);
+    const candidates = searchBounds(getBoundsAround(point, STATION_RADIUS_METERS));
+    const nearbyStops = selectWithinRadius(candidates, point, STATION_RADIUS_METERS);
     const railStations = nearbyStops.filter(isRailStation).slice(0, RAIL_STATION_COUNT);
     return [...new Set([...railStations, ...nearbyStops])]
       .slice(0, STATION_COUNT)
-      .sort(compareByDistance);
+      .sort(compareByDistance)
+      .map(toNearbyStop);
   };
 }

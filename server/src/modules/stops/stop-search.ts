@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../../db/client.ts';
 import { stops } from '../../db/schema/stops.ts';
+import { createSubstringSearch, type SubstringSearch } from './bigram-index.ts';
 import {
   parseQuery,
   rateMatch,
@@ -17,28 +18,32 @@ const RESULT_COUNT = 10;
 const MIN_MATCH_COUNT_WITHOUT_TYPOS = 3;
 const INDEX_TTL_MS = 5 * 60_000;
 
-type IndexEntry = SearchableName & { row: StopRow };
+/** `rowIndex` orders entries of equal score. */
+type IndexEntry = SearchableName & { row: StopRow; rowIndex: number };
+type StopIndex = { entryCount: number; findContaining: SubstringSearch<IndexEntry> };
 
 /** A stop of an interchange is listed only under a name of its own, and only once. */
-async function loadIndex(database: Database): Promise<IndexEntry[]> {
+async function loadIndex(database: Database): Promise<StopIndex> {
   // PostgreSQL sorts nulls first in descending order, so an interchange precedes its stops.
   const rows = await database
     .select()
     .from(stops)
     .orderBy(desc(stops.parentStopId), desc(stops.weight), stops.stopId);
   const entries = new Map<string, IndexEntry>();
-  for (const row of rows) {
+  for (const [rowIndex, row] of rows.entries()) {
     const key = `${row.parentStopId ?? row.stopId} ${row.searchName}`;
-    if (!entries.has(key)) entries.set(key, { row, ...toSearchableName(row.searchName) });
+    if (!entries.has(key)) entries.set(key, { row, rowIndex, ...toSearchableName(row.searchName) });
   }
-  return [...entries.values()];
+  const findContaining = createSubstringSearch([...entries.values()], (entry) => entry.indexText);
+  return { entryCount: entries.size, findContaining };
 }
 
-function rankMatches(index: IndexEntry[], rate: (name: SearchableName) => number): StopRow[] {
-  return index
-    .filter((entry) => rate(entry) > 0)
-    .map((entry) => ({ row: entry.row, score: rate(entry) * entry.row.weight }))
-    .sort((first, second) => second.score - first.score)
+function rankMatches(candidates: IndexEntry[], rate: (name: SearchableName) => number): StopRow[] {
+  return candidates
+    .map((entry) => ({ entry, factor: rate(entry) }))
+    .filter(({ factor }) => factor > 0)
+    .map(({ entry: { row, rowIndex }, factor }) => ({ row, rowIndex, score: factor * row.weight }))
+    .sort((first, second) => second.score - first.score || first.rowIndex - second.rowIndex)
     .slice(0, RESULT_COUNT)
     .map(({ row }) => row);
 }
@@ -48,7 +53,7 @@ function rankMatches(index: IndexEntry[], rate: (name: SearchableName) => number
  * A running server picks up a new import within INDEX_TTL_MS.
  */
 export function createStopSearch(database: Database): (text: string) => Promise<Stop[]> {
-  const indexCache = new LRUCache<'index', IndexEntry[]>({
+  const indexCache = new LRUCache<'index', StopIndex>({
     max: 1,
     ttl: INDEX_TTL_MS,
     allowStale: true,
@@ -58,13 +63,15 @@ export function createStopSearch(database: Database): (text: string) => Promise<
   return async (text) => {
     const query = parseQuery(text);
     if (query.words.length === 0) return [];
-    const index = await indexCache.forceFetch('index');
-    if (index.length === 0) indexCache.clear();
+    const { entryCount, findContaining } = await indexCache.forceFetch('index');
+    if (entryCount === 0) indexCache.clear();
 
-    const matches = rankMatches(index, (name) => rateMatch(name, query));
+    const matches = rankMatches(findContaining(query.wordStart), (name) => rateMatch(name, query));
     const typoMatches =
       matches.length < MIN_MATCH_COUNT_WITHOUT_TYPOS
-        ? rankMatches(index, (name) => rateTypoMatch(name, query))
+        ? rankMatches([...new Set(query.halves.flatMap(findContaining))], (name) =>
+            rateTypoMatch(name, query),
+          )
         : [];
     return [...new Set([...matches, ...typoMatches])].slice(0, RESULT_COUNT).map(toStop);
   };

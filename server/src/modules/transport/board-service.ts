@@ -1,4 +1,4 @@
-import type { Language } from '../../lib/api-schemas.ts';
+import type { Language } from '../../lib/languages.ts';
 import {
   compressJson,
   createResponseCache,

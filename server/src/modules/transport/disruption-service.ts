@@ -1,7 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 
 import { disruptionPolls } from '../../db/schema/transport.ts';
-import type { Language } from '../../lib/api-schemas.ts';
+import type { Language } from '../../lib/languages.ts';
 import {
   compressJson,
   createResponseCache,

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { REGION_BOUNDS } from '../../city.ts';
-import type { Language } from '../../lib/api-schemas.ts';
 import { ApiError } from '../../lib/errors.ts';
 import { isInsideBounds } from '../../lib/geo.ts';
+import type { Language } from '../../lib/languages.ts';
 import {
   compressJson,
   createResponseCache,

@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 
 import type { VbbConfig } from '../../../config.ts';
-import type { Language } from '../../../lib/api-schemas.ts';
 import { ApiError } from '../../../lib/errors.ts';
+import type { Language } from '../../../lib/languages.ts';
 import type { ConsumeQuota, VbbService } from './quota.ts';
 
 /** For all attempts together. VBB advises at least 10 s, so a timeout leaves no time to retry. */

@@ -1,6 +1,6 @@
-import type { Language } from '../../../lib/api-schemas.ts';
 import { DAY_MS } from '../../../lib/durations.ts';
 import { ApiError } from '../../../lib/errors.ts';
+import type { Language } from '../../../lib/languages.ts';
 import type { Departure, Disruption, Journey } from '../transport-schemas.ts';
 import { VbbRejection, type VbbClient } from './client.ts';
 import {

@@ -1,5 +1,5 @@
-import type { Language } from '../../../lib/api-schemas.ts';
 import { MINUTE_MS } from '../../../lib/durations.ts';
+import type { Language } from '../../../lib/languages.ts';
 import { cleanStopName } from '../../stops/stop-name.ts';
 import type { Departure, StopEvent } from '../transport-schemas.ts';
 import { MappingError } from './map-records.ts';

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { DateTime } from 'luxon';
+import type { DateTime } from 'luxon';
 
-import { TIME_ZONE } from '../../../city.ts';
 import type { VbbConfig } from '../../../config.ts';
 import type { Database } from '../../../db/client.ts';
 import { vbbRequestCounts } from '../../../db/schema/transport.ts';
+import { toBerlinTime } from '../../../lib/berlin-time.ts';
 import { ApiError } from '../../../lib/errors.ts';
 
 const HOURLY_LIMITS = {
@@ -59,7 +59,7 @@ export function getHourlyLimit(service: VbbService, config: VbbConfig): number {
 
 export function createQuota(database: Database, config: VbbConfig): ConsumeQuota {
   return async (service, quotaPercent) => {
-    const now = DateTime.now().setZone(TIME_ZONE);
+    const now = toBerlinTime(new Date());
     const hourlyLimit = getHourlyLimit(service, config);
     const exceededCounters = (await addToCounters(database, service, now, 1)).filter(
       ({ period, requestCount }) =>

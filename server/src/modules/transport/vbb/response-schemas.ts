@@ -78,21 +78,24 @@ const cancellationSchema = z.object({
   cancelledDeparture: flag,
 });
 
-export const departureSchema = z.object({
-  ...eventSchema.shape,
-  ...remarkSourceSchema.shape,
-  date,
-  name: text,
-  stop: text,
-  stopExtId: text,
-  mainMastExtId: text,
-  direction: text,
-  partCancelled: flag,
-  JourneyDetailRef: journeyDetailRefSchema,
-  ProductAtStop: createDetailSchema(productSchema),
-  Product: productListSchema,
-  Occupancy: createDetailListSchema(z.object({ name: text, s: text, sRt: text })),
-});
+/** Compiled, because a board has up to 200 records. */
+export const departureSchema = z.compile(
+  z.object({
+    ...eventSchema.shape,
+    ...remarkSourceSchema.shape,
+    date,
+    name: text,
+    stop: text,
+    stopExtId: text,
+    mainMastExtId: text,
+    direction: text,
+    partCancelled: flag,
+    JourneyDetailRef: journeyDetailRefSchema,
+    ProductAtStop: createDetailSchema(productSchema),
+    Product: productListSchema,
+    Occupancy: createDetailListSchema(z.object({ name: text, s: text, sRt: text })),
+  }),
+);
 
 const stopSchema = z.object({
   ...locationSchema.shape,

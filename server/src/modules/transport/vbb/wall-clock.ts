@@ -1,22 +1,19 @@
 import { LRUCache } from 'lru-cache';
-import { IANAZone } from 'luxon';
 
-import { TIME_ZONE } from '../../../city.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../lib/durations.ts';
+import { BERLIN_ZONE } from '../../../lib/berlin-zone.ts';
+import { DAY_MS, MINUTE_MS } from '../../../lib/durations.ts';
 
 // A "wall time" is a Berlin date and time without an offset, stored as if it were UTC.
 // An "instant" is a real point in time. Both are in milliseconds since 1970.
 
-const zone = IANAZone.create(TIME_ZONE);
-
-/** A board needs over a thousand offsets, and each uncached one is a slow Intl call. */
-const offsetsByHour = new LRUCache<number, number>({
+/** All boards show the same few minutes, and toISOString is slow. */
+const isoTextsByInstant = new LRUCache<number, string>({
   max: 1_000,
-  memoMethod: (hour) => zone.offset(hour * HOUR_MS) * MINUTE_MS,
+  memoMethod: (instant) => new Date(instant).toISOString(),
 });
 
 function getOffsetMs(instant: number): number {
-  return offsetsByHour.memo(Math.floor(instant / HOUR_MS));
+  return BERLIN_ZONE.offset(instant) * MINUTE_MS;
 }
 
 export function getWallTime(instant: number): number {
@@ -63,7 +60,7 @@ export function getInstantNotAfter(wallTime: number, maximum: number): number {
 }
 
 export function formatInstant(instant: number): string {
-  return new Date(instant).toISOString();
+  return isoTextsByInstant.memo(instant);
 }
 
 /** VBB's `date` and `time` parameters. */
