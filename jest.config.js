@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -32,5 +34,6 @@ const configProject = {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android'), configProject],
+  maxWorkers: Math.min(availableParallelism(), 8),
   testTimeout: 60_000,
 };

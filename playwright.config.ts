@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/find-chromium';
@@ -14,7 +16,7 @@ const ownServers: PlaywrightTestConfig['webServer'] = [
     gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
   },
   {
-    command: `expo export --platform web && sirv dist --single --quiet --port ${PREVIEW_PORT}`,
+    command: `expo export --platform web --no-minify --max-workers ${availableParallelism()} && sirv dist --single --quiet --port ${PREVIEW_PORT}`,
     cwd: 'dev/preview',
     env: { EXPO_OFFLINE: '1' },
     url: `http://localhost:${PREVIEW_PORT}`,

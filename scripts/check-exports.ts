@@ -1,7 +1,7 @@
 // Exports the iOS and Android release bundles, and checks what they contain.
 import { execSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
@@ -53,7 +53,7 @@ function findProblems(
 const outputDirectory = mkdtempSync(join(tmpdir(), 'spreeline-export-'));
 try {
   execSync(
-    `expo export --platform ios --platform android --source-maps --output-dir "${outputDirectory}"`,
+    `expo export --platform ios --platform android --source-maps --max-workers ${availableParallelism()} --output-dir "${outputDirectory}"`,
     {
       stdio: ['ignore', 'ignore', 'inherit'],
       env: { ...process.env, ...EXAMPLE_RELEASE_ENVIRONMENT },
