@@ -19,20 +19,11 @@ const CONNECTION_FAILURES: (ServiceErrorCode | undefined)[] = [
 
 export type JourneySearch = JourneyQuery & Omit<JourneyPlan, 'journey'>;
 
-type JourneyResults = JourneyPage & { search: JourneySearch };
-
-/** `searchKey` stands for `search`, so that a moving position updates the list without clearing it. */
-export function useJourneyResults(
-  searchKey: string,
-  search: JourneySearch,
-): LiveQuery<JourneyResults> {
+export function useJourneyResults(search: JourneySearch): LiveQuery<JourneyPage> {
   const { transport } = useServices();
   return useLiveQuery({
-    queryKey: ['journeys', searchKey, search.cursor],
-    fetchData: async (context) => ({
-      ...(await transport.searchJourneys(search, context)),
-      search,
-    }),
+    queryKey: ['journeys', search],
+    fetchData: (context) => transport.searchJourneys(search, context),
   });
 }
 

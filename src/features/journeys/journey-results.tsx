@@ -80,23 +80,17 @@ function DistanceBanner({ search }: { search: JourneySearch }): ReactNode {
 }
 
 type Props = {
-  /** Identifies the search. Pass it as `key` too, so that a new search starts at its first page. */
-  searchKey: string;
+  /** Change the component's `key` with it, so that a new search starts at its first page. */
   search: JourneySearch;
   route: SearchedRoute;
   onOpenJourney: (plan: JourneyPlan, source: { sourceName: string; receivedAt: number }) => void;
 };
 
-export function JourneyResults({
-  searchKey,
-  search,
-  route: { from, to },
-  onOpenJourney,
-}: Props): ReactNode {
+export function JourneyResults({ search, route: { from, to }, onOpenJourney }: Props): ReactNode {
   const t = useStrings(plannerStrings);
   const recordSearch = useRecordSearch();
-  const [pagedSearch, setPagedSearch] = useState<JourneySearch>();
-  const results = useJourneyResults(searchKey, pagedSearch ?? search);
+  const [pageCursor, setPageCursor] = useState<string>();
+  const results = useJourneyResults({ ...search, cursor: pageCursor });
   const refreshControl = usePullToRefresh(results.refresh);
 
   const hasJourneys = Boolean(results.data?.journeys.length);
@@ -119,15 +113,9 @@ export function JourneyResults({
       return <StateView icon={icon} title={t(title)} message={t(message)} />;
     }
 
-    const {
-      journeys,
-      earlierCursor,
-      laterCursor,
-      sourceName,
-      search: answeredSearch,
-    } = results.data;
+    const { journeys, earlierCursor, laterCursor, sourceName } = results.data;
     if (journeys.length === 0) return <NoJourneyState search={search} />;
-    const { from, to, products, stepFree } = answeredSearch;
+    const { from, to, products, stepFree } = search;
     const pages = [
       { label: t('earlier'), icon: 'arrow-up', cursor: earlierCursor },
       { label: t('later'), icon: 'arrow-down', cursor: laterCursor },
@@ -156,7 +144,7 @@ export function JourneyResults({
                 flex={1}
                 label={label}
                 icon={icon}
-                onPress={() => setPagedSearch({ ...answeredSearch, cursor })}
+                onPress={() => setPageCursor(cursor)}
               />
             ))}
         </Row>
@@ -165,13 +153,13 @@ export function JourneyResults({
   }
 
   return (
-    <ScreenScrollView key={pagedSearch?.cursor} refreshControl={refreshControl}>
+    <ScreenScrollView key={pageCursor} refreshControl={refreshControl}>
       {renderContent()}
-      {pagedSearch && results.status !== 'loading' && !hasJourneys && (
+      {pageCursor !== undefined && results.status !== 'loading' && !hasJourneys && (
         <Button
           variant="text"
           label={t('backToResults')}
-          onPress={() => setPagedSearch(undefined)}
+          onPress={() => setPageCursor(undefined)}
         />
       )}
       <TransportSourceNote sourceName={results.data?.sourceName} />

@@ -82,6 +82,7 @@ describe('stops', () => {
 
     await pressButton(/^1, Stop 1/);
     await pressButton('Longer stay');
+    await pressButton('Close');
 
     expect(screen.getByText('10:55 · stay 30 min')).toBeVisible();
   });

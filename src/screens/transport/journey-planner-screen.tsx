@@ -7,7 +7,6 @@ import { journeyStrings } from '@/features/journeys/journeys.i18n';
 import { plannerStrings } from '@/features/journeys/planner.i18n';
 import { ProductsChip } from '@/features/journeys/products-chip';
 import { RecentSearchList } from '@/features/journeys/recent-search-list';
-import { getRouteKey } from '@/features/journeys/recent-searches';
 import { ShortcutButtons } from '@/features/journeys/shortcut-buttons';
 import { TimeChip, type JourneyTime } from '@/features/journeys/time-chip';
 import { usePlannerEnds } from '@/features/journeys/use-planner-ends';
@@ -85,12 +84,11 @@ export function JourneyPlannerScreen({
       stepFree,
       ...(time && { [time.mode]: new Date(time.instant).toISOString() }),
     };
-    const searchKey = `${getRouteKey({ from, to })} ${JSON.stringify(options)}`;
+    const search = { from: resolved.from, to: resolved.to, ...options };
     return (
       <JourneyResults
-        key={searchKey}
-        searchKey={searchKey}
-        search={{ from: resolved.from, to: resolved.to, ...options }}
+        key={JSON.stringify(search)}
+        search={search}
         route={{ from, to }}
         onOpenJourney={(plan, source) => navigation.push('JourneyDetail', { plan, source })}
       />

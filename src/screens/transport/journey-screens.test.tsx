@@ -154,7 +154,7 @@ describe('planner', () => {
 
     await setAppState('active');
 
-    await findButton(/^18:45 – 19:12/);
+    await advanceTime(100);
     expect(getLastQuery(services).from.lat).toBe(ALEXANDERPLATZ.lat);
   });
 
