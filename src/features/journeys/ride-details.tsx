@@ -18,6 +18,9 @@ import { Touchable } from '@/ui/touchable';
 import { useFormatLeg } from './journey-text';
 import { journeyStrings } from './journeys.i18n';
 
+/** On a narrow screen the stops button wraps, so that the direction does not break inside a word. */
+const MIN_DIRECTION_WIDTH = 130;
+
 function StopoverLine({ stopover }: { stopover: Stopover }): ReactNode {
   const tLive = useStrings(liveDataStrings);
   const textDecorationLine = stopover.cancelled ? 'line-through' : 'none';
@@ -57,7 +60,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
   const hasStopovers = leg.stopovers.length > 0;
   return (
     <Box paddingBottom="m" gap="xs">
-      <Row gap="s">
+      <Row columnGap="s" flexWrap="wrap">
         <Touchable
           label={tLine('lineInfo', { line: line.name })}
           justifyContent="center"
@@ -67,7 +70,8 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
         </Touchable>
         <Touchable
           label={t('showLeg', { leg: formatLeg(leg) })}
-          flex={1}
+          flexGrow={1}
+          flexBasis={MIN_DIRECTION_WIDTH}
           justifyContent="center"
           onPress={onFocus}
         >
