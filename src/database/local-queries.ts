@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -21,6 +22,7 @@ export function useDatabase(): LocalDatabase {
 export function useLocalQuery<Data>(
   queryKey: readonly unknown[],
   read: (database: LocalDatabase) => Promise<Data>,
+  { structuralSharing = true } = {},
 ): UseQueryResult<Data> {
   const database = useDatabase();
   return useQuery({
@@ -29,7 +31,17 @@ export function useLocalQuery<Data>(
     networkMode: 'always',
     staleTime: Infinity,
     throwOnError: true,
+    structuralSharing,
   });
+}
+
+/** Invalidating alone would keep a query's first read, although it began before the write. */
+export async function reloadQueries(
+  queryClient: QueryClient,
+  queryKey: readonly unknown[],
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** Writes SQLite, then reads the queries under `queryKey` again. A failure shows a toast. */
@@ -42,6 +54,6 @@ export function useLocalMutation<Input = void, Result = void>(
   return useMutation({
     mutationFn: (input: Input) => write(database, input),
     networkMode: 'always',
-    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+    onSettled: () => reloadQueries(queryClient, queryKey),
   });
 }

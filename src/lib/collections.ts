@@ -3,9 +3,9 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   }
   return groups;
 }
@@ -23,4 +23,10 @@ export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number
   const result = [...items];
   result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
   return result;
+}
+
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
 }

@@ -9,3 +9,8 @@ export function normalizeText(text: string): string {
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }
+
+export function splitWords(text: string): string[] {
+  const normalizedText = normalizeText(text);
+  return normalizedText ? normalizedText.split(' ') : [];
+}

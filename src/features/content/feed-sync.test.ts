@@ -5,13 +5,8 @@ import { createConnection, createDatabase } from 'testing/sqlite';
 import { openLocalDatabase } from '@/database/local-database';
 import { MIGRATIONS } from '@/database/migrations';
 
-import {
-  getContentDetail,
-  getContentSummaries,
-  getCuratedItineraries,
-  getFeedCursor,
-  storeFeedPage,
-} from './content-store';
+import { getContentDetail, getContentSummaries, getCuratedItineraries } from './content-store';
+import { getFeedCursor, storeFeedPage } from './feed-store';
 import { isSyncDue, syncLanguage } from './feed-sync';
 
 const LANGUAGES = ['en', 'de'];
@@ -61,6 +56,26 @@ describe('storeFeedPage', () => {
       title: text,
       body: text,
     });
+  });
+});
+
+describe('syncLanguage', () => {
+  async function syncPages(pages) {
+    const onChanged = jest.fn();
+    const getPage = async () => pages.shift() ?? Promise.reject(new Error('Test failure'));
+    const context = { feed: { getPage }, database: await createDatabase(), signal: {}, onChanged };
+    await syncLanguage('en', context).catch(() => undefined);
+    return onChanged;
+  }
+
+  it('reports no change for an empty delta', async () => {
+    expect(await syncPages([createFeedPage()])).not.toHaveBeenCalled();
+  });
+
+  it('reports the changes of the pages before a failure', async () => {
+    const page = createFeedPage({ removedIds: ['gate'], hasMore: true });
+
+    expect(await syncPages([page])).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -155,9 +170,12 @@ describe('random publishing and interrupted syncs', () => {
       if (fault === 'disk' && stepCount++ === faultStep) throw new Error('Injected fault');
       return runAsync(...parameters);
     };
-    await syncLanguage(lang, { feed: { getPage }, database, signal: controller.signal }).catch(
-      (error) => expect(error.message).toMatch(/Injected fault|was cancelled/),
-    );
+    await syncLanguage(lang, {
+      feed: { getPage },
+      database,
+      signal: controller.signal,
+      onChanged: jest.fn(),
+    }).catch((error) => expect(error.message).toMatch(/Injected fault|was cancelled/));
     connection.runAsync = runAsync;
   }
 

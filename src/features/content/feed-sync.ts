@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 
-import type { Language } from '@/api/types';
+import type { FeedPage, Language } from '@/api/types';
 import type { LocalDatabase } from '@/database/local-database';
 import { MINUTE_MS } from '@/lib/berlin-time';
 import type { FeedService } from '@/services/feed-service';
 
-import { getContentSummaries, getFeedCursor, storeFeedPage } from './content-store';
+import { getContentSummaries } from './content-store';
+import { getFeedCursor, storeFeedPage } from './feed-store';
 
 const MIN_SYNC_INTERVAL_MS = 10 * MINUTE_MS;
 
@@ -14,26 +15,42 @@ export function isSyncDue(lastSync: number | undefined, now: number): boolean {
   return lastSync === undefined || now < lastSync || now - lastSync >= MIN_SYNC_INTERVAL_MS;
 }
 
-type SyncContext = { feed: FeedService; database: LocalDatabase; signal: AbortSignal };
+type FeedContext = { feed: FeedService; database: LocalDatabase };
+
+type SyncContext = FeedContext & {
+  signal: AbortSignal;
+  /** Called once at the end if a record changed, also when a later page failed. */
+  onChanged: () => Promise<unknown>;
+};
+
+function hasChanges({ items, itineraries, removedIds }: FeedPage): boolean {
+  return items.length + itineraries.length + removedIds.length > 0;
+}
 
 /** Stores all pages after the language's cursor. An interrupted sync resumes at the next page. */
 export async function syncLanguage(
   lang: Language,
-  { feed, database, signal }: SyncContext,
+  { feed, database, signal, onChanged }: SyncContext,
 ): Promise<void> {
   let hasMore = true;
-  while (hasMore) {
-    const page = await feed.getPage({ lang, since: await getFeedCursor(database, lang) }, signal);
-    if (signal.aborted) throw new Error(`The sync of language "${lang}" was cancelled`);
-    await storeFeedPage(database, lang, page);
-    hasMore = page.hasMore;
+  let hasChanged = false;
+  try {
+    while (hasMore) {
+      const page = await feed.getPage({ lang, since: await getFeedCursor(database, lang) }, signal);
+      if (signal.aborted) throw new Error(`The sync of language "${lang}" was cancelled`);
+      await storeFeedPage(database, lang, page);
+      hasMore = page.hasMore;
+      hasChanged ||= hasChanges(page);
+    }
+  } finally {
+    if (hasChanged) await onChanged();
   }
 }
 
 /** Stories are read at the places where they happened, often without a network. */
 export async function prefetchStoryImages(
   lang: Language,
-  { feed, database }: Omit<SyncContext, 'signal'>,
+  { feed, database }: FeedContext,
 ): Promise<void> {
   const stories = await getContentSummaries(database, lang, 'history_story');
   const urls = stories.flatMap((story) =>

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useDatabase } from '@/database/local-queries';
+import type { Language } from '@/api/types';
+import { reloadQueries, useDatabase } from '@/database/local-queries';
 import { SAVED_PLACES_KEY } from '@/features/saved-places/use-saved-places';
 import { updateSettings, useSettings } from '@/features/settings/settings-store';
 import { LANGUAGES, useLanguage, useStrings } from '@/i18n/i18n';
@@ -32,10 +33,10 @@ export function useFeedSync(): FeedSync {
   const isOnline = useIsOnline();
   const lastSync = useSettings((settings) => settings.lastFeedSync);
 
-  function reloadContent(): Promise<unknown> {
+  function reloadContent(lang: Language): Promise<unknown> {
     return Promise.all(
-      [CONTENT_KEY, SAVED_PLACES_KEY].map((key) =>
-        queryClient.invalidateQueries({ queryKey: [key] }),
+      [[CONTENT_KEY, lang], [SAVED_PLACES_KEY]].map((queryKey) =>
+        reloadQueries(queryClient, queryKey),
       ),
     );
   }
@@ -43,7 +44,7 @@ export function useFeedSync(): FeedSync {
   async function syncIfDue(signal: AbortSignal): Promise<'synced' | 'skipped'> {
     if (!isSyncDue(useSettings.getState().lastFeedSync, Date.now())) return 'skipped';
     for (const lang of [language, ...LANGUAGES.filter((other) => other !== language)]) {
-      await syncLanguage(lang, { feed, database, signal }).finally(reloadContent);
+      await syncLanguage(lang, { feed, database, signal, onChanged: () => reloadContent(lang) });
     }
     if (signal.aborted) return 'skipped';
     updateSettings({ lastFeedSync: Date.now() });

@@ -50,13 +50,9 @@ export function deleteSavedPlace(executor: SqlExecutor, id: string): Promise<voi
   return executor.run('DELETE FROM saved_places WHERE id = ?', [id]);
 }
 
-export function setSavedPlacesListed(
-  executor: SqlExecutor,
-  contentIds: string[],
-  isListed: boolean,
-): Promise<void> {
+export function markSavedItemsListed(executor: SqlExecutor, contentIds: string[]): Promise<void> {
   return executor.run(
-    'UPDATE saved_places SET is_listed = ? WHERE content_id IN (SELECT value FROM json_each(?))',
-    [Number(isListed), JSON.stringify(contentIds)],
+    'UPDATE saved_places SET is_listed = 1 WHERE content_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(contentIds)],
   );
 }

@@ -17,28 +17,28 @@ const GROUPS_BY_TYPE: Record<ContentType, GroupName> = {
   news: 'news',
 };
 
-type Result =
-  | { kind: 'item'; id: string; item: ContentSummary }
-  | { kind: 'itinerary'; id: string; itinerary: CuratedItinerary };
+type Result = ContentSummary | CuratedItinerary;
 
 export type ResultGroup = { name: GroupName; results: Result[] };
 
 export type ResultListEntry =
-  Result | { kind: 'heading'; id: string; group: ResultGroup; isTruncated: boolean };
+  | { kind: 'item'; id: string; item: ContentSummary }
+  | { kind: 'itinerary'; id: string; itinerary: CuratedItinerary }
+  | { kind: 'heading'; id: string; group: ResultGroup; isTruncated: boolean };
 
 /** The group with the best match comes first, and itineraries last. */
 export function groupResults({ items, itineraries }: SearchResults): ResultGroup[] {
   const itemGroups = [...groupBy(items, (item) => GROUPS_BY_TYPE[item.type])].map(
-    ([name, groupItems]): ResultGroup => ({
-      name,
-      results: groupItems.map((item) => ({ kind: 'item', id: item.id, item })),
-    }),
+    ([name, results]): ResultGroup => ({ name, results }),
   );
-  const itineraryGroup: ResultGroup = {
-    name: 'itineraries',
-    results: itineraries.map((itinerary) => ({ kind: 'itinerary', id: itinerary.id, itinerary })),
-  };
+  const itineraryGroup: ResultGroup = { name: 'itineraries', results: itineraries };
   return [...itemGroups, itineraryGroup].filter((group) => group.results.length > 0);
+}
+
+function createResultEntry(result: Result): ResultListEntry {
+  return 'stops' in result
+    ? { kind: 'itinerary', id: result.id, itinerary: result }
+    : { kind: 'item', id: result.id, item: result };
 }
 
 /** A single group is listed in full; of several, each shows only its best results. */
@@ -51,6 +51,6 @@ export function createResultEntries(groups: ResultGroup[]): ResultListEntry[] {
       group,
       isTruncated: group.results.length > limit,
     },
-    ...group.results.slice(0, limit),
+    ...group.results.slice(0, limit).map(createResultEntry),
   ]);
 }

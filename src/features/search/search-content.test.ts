@@ -1,11 +1,10 @@
 import { createContentItem, createFeedPage } from 'testing/content-fixtures';
 import { createDatabase } from 'testing/sqlite';
 
-import { storeFeedPage } from '@/features/content/content-store';
+import { storeFeedPage } from '@/features/content/feed-store';
 
 import { searchContent } from './search-content';
-import { createSearchIndex } from './search-index';
-import { getSearchableItems } from './search-store';
+import { INDEX_BATCH_SIZE, loadSearchIndex } from './search-store';
 
 const NOW = Date.parse('2027-01-15T16:42:00Z');
 const LABELS = { flea_market: 'Flea market' };
@@ -15,13 +14,8 @@ async function search(query, itemOverrides, itineraries = []) {
   const items = itemOverrides.map((overrides) =>
     createContentItem({ id: overrides.title, ...overrides }),
   );
-  await storeFeedPage(database, 'en', createFeedPage({ items }));
-  const index = createSearchIndex({
-    items: await getSearchableItems(database, 'en'),
-    itineraries,
-    language: 'en',
-    getLabel: (value) => LABELS[value] ?? '',
-  });
+  await storeFeedPage(database, 'en', createFeedPage({ items, itineraries }));
+  const index = await loadSearchIndex(database, 'en', (value) => LABELS[value] ?? '');
   return searchContent(index, query, NOW);
 }
 
@@ -103,6 +97,21 @@ it('ranks equal matches newest first', async () => {
   expect(await findTitles('bridge', items)).toEqual(['Bridge opened', 'Bridge closed']);
 });
 
+it('keeps the newest-first order across batches', async () => {
+  const items = Array.from({ length: INDEX_BATCH_SIZE + 2 }, (_, index) => ({
+    title: `Bridge ${index}`,
+    publishedAt: new Date(NOW - index * 60_000).toISOString(),
+  }));
+
+  expect(await findTitles('bridge', items)).toEqual(items.map((item) => item.title));
+});
+
+it('finds words that a hyphen or a line break separates', async () => {
+  const items = [{ title: 'Story', type: 'history_story', body: 'Karl-Marx-Allee\nTor' }];
+
+  expect(await findTitles('tor marx', items)).toEqual(['Story']);
+});
+
 it('finds a place by its category and district', async () => {
   const items = [
     { title: 'Maybachufer', category: 'flea_market', district: 'neukoelln' },
@@ -122,7 +131,12 @@ it('leaves out an event that has ended', async () => {
 });
 
 it('finds an itinerary by one of its stops', async () => {
-  const itinerary = { title: { en: 'Day out' }, theme: 'history', stops: [{ name: 'Reichstag' }] };
+  const itinerary = {
+    id: 'day-out',
+    title: { en: 'Day out' },
+    theme: 'history',
+    stops: [{ name: 'Reichstag' }],
+  };
 
   expect((await search('reichstag', [], [itinerary])).itineraries).toEqual([itinerary]);
 });

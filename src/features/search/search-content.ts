@@ -1,18 +1,21 @@
 import type { CuratedItinerary } from '@/api/types';
 import type { ContentSummary } from '@/features/content/content-summary';
+import { splitWords } from '@/lib/normalize-text';
 
 import { findCorrections } from './correct-spelling';
-import { SEARCH_FIELDS, splitWords, type SearchField, type SearchIndex } from './search-index';
+import { SEARCH_FIELDS, type SearchField } from './inverted-index';
+import type { SearchIndex } from './search-index';
+import { findWordsByInfix, findWordsByPrefix } from './vocabulary';
 
 /** Longer terms also match inside a word, so that "markt" finds "Flohmarkt". */
 const MIN_INFIX_LENGTH = 4;
 const MAX_TERM_COUNT = 8;
 
-const SCORES = {
-  word: { title: 10, summary: 4, body: 1 },
-  prefix: { title: 8, summary: 3, body: 1 },
-  infix: { title: 5, summary: 2, body: 1 },
-} satisfies Record<string, Record<SearchField, number>>;
+type FieldScores = Record<SearchField, number>;
+
+const WORD_SCORES: FieldScores = { title: 10, summary: 4, body: 1 };
+const PREFIX_SCORES: FieldScores = { title: 8, summary: 3, body: 1 };
+const INFIX_SCORES: FieldScores = { title: 5, summary: 2, body: 1 };
 
 export type SearchResults = {
   items: ContentSummary[];
@@ -21,77 +24,77 @@ export type SearchResults = {
   isCorrected: boolean;
 };
 
-type WordMatch = { word: string; kind: keyof typeof SCORES };
+/** Scores by document index, and the ascending indices of the documents that have one. */
+type Matches = { scores: Uint8Array; documentIndices: number[] };
 
-function findWordMatches(term: string, vocabulary: string[]): WordMatch[] {
-  return vocabulary
-    .filter((word) =>
-      term.length < MIN_INFIX_LENGTH ? word.startsWith(term) : word.includes(term),
-    )
-    .map((word) => {
-      if (word === term) return { word, kind: 'word' };
-      return { word, kind: word.startsWith(term) ? 'prefix' : 'infix' };
-    });
+function getFieldScores(word: string, term: string): FieldScores {
+  if (word === term) return WORD_SCORES;
+  return word.startsWith(term) ? PREFIX_SCORES : INFIX_SCORES;
 }
 
-/** Each document's best score among `matches`, by document index; 0 if it has none of them. */
-function scoreDocuments(index: SearchIndex, matches: WordMatch[]): Uint8Array {
-  const scores = new Uint8Array(index.endTimes.length);
-  for (const { word, kind } of matches) {
-    const postings = index.postingsByWord.get(word);
-    SEARCH_FIELDS.forEach((field) => {
-      const score = SCORES[kind][field];
-      postings?.[field]?.forEach((documentIndex) => {
-        if (score > (scores[documentIndex] ?? 0)) scores[documentIndex] = score;
-      });
+/** The documents that contain one of `terms`, each with its best score. */
+function matchAnyTerm(index: SearchIndex, terms: string[]): Matches {
+  const scores = new Uint8Array(index.items.length + index.itineraries.length);
+  const documentIndices: number[] = [];
+
+  function addPostings(postings: number[], score: number): void {
+    postings.forEach((documentIndex) => {
+      const previousScore = scores[documentIndex] ?? 0;
+      if (previousScore === 0) documentIndices.push(documentIndex);
+      if (previousScore < score) scores[documentIndex] = score;
     });
   }
-  return scores;
+
+  for (const term of terms) {
+    const findWords = term.length < MIN_INFIX_LENGTH ? findWordsByPrefix : findWordsByInfix;
+    for (const word of findWords(index.vocabulary, term)) {
+      const postingsByField = index.postingsByWord.get(word);
+      const fieldScores = getFieldScores(word, term);
+      SEARCH_FIELDS.forEach((field) => {
+        const postings = postingsByField?.[field];
+        if (postings) addPostings(postings, fieldScores[field]);
+      });
+    }
+  }
+  return { scores, documentIndices };
 }
 
-/** A document must match every term. */
-function addScores(totals: Uint8Array, scores: Uint8Array): Uint8Array {
-  return totals.map((total, documentIndex) => {
-    const score = scores[documentIndex];
-    return total && score ? total + score : 0;
+/** The documents that are in both, with the sum of their scores. */
+function intersectMatches(first: Matches, second: Matches): Matches {
+  const scores = new Uint8Array(first.scores.length);
+  const documentIndices = first.documentIndices.filter((index) => second.scores[index]);
+  documentIndices.forEach((index) => {
+    scores[index] = (first.scores[index] ?? 0) + (second.scores[index] ?? 0);
   });
+  return { scores, documentIndices };
 }
 
-/** The values that have a score, best first. A bucket sort, so ties keep their order. */
-function rankValues<Value>(values: Value[], scores: Uint8Array): Value[] {
-  const valuesByScore: Value[][] = [];
-  values.forEach((value, valueIndex) => {
-    const score = scores[valueIndex];
-    if (score) (valuesByScore[score] ??= []).push(value);
+/** Best first, and in the order of the index within a score. A bucket sort. */
+function rankDocuments({ scores, documentIndices }: Matches): number[] {
+  const indicesByScore: number[][] = [];
+  new Uint32Array(documentIndices).sort().forEach((documentIndex) => {
+    (indicesByScore[scores[documentIndex] ?? 0] ??= []).push(documentIndex);
   });
-  return valuesByScore.reverse().flat();
+  return indicesByScore.reverse().flat();
 }
 
-/** A query without letters or digits has no results. */
+/** A document must match every word of `query`. Without letters or digits, nothing matches. */
 export function searchContent(index: SearchIndex, query: string, now: number): SearchResults {
+  const results: SearchResults = { items: [], itineraries: [], isCorrected: false };
   const terms = splitWords(query).slice(0, MAX_TERM_COUNT);
-  if (terms.length === 0) return { items: [], itineraries: [], isCorrected: false };
+  if (terms.length === 0) return results;
 
-  let isCorrected = false;
-  const termScores = terms.map((term) => {
-    const matches = findWordMatches(term, index.vocabulary);
-    if (matches.length > 0) return scoreDocuments(index, matches);
-    isCorrected = true;
-    const corrections = findCorrections(term, index.vocabulary);
-    return scoreDocuments(
-      index,
-      corrections.flatMap((correction) => findWordMatches(correction, index.vocabulary)),
-    );
+  const termMatches = terms.map((term) => {
+    const matches = matchAnyTerm(index, [term]);
+    if (matches.documentIndices.length > 0) return matches;
+    results.isCorrected = true;
+    return matchAnyTerm(index, findCorrections(term, index.vocabulary));
   });
-  const scores = termScores
-    .reduce(addScores)
-    .map((score, documentIndex) =>
-      score && (index.endTimes[documentIndex] ?? 0) > now ? score : 0,
-    );
-
-  return {
-    items: rankValues(index.items, scores),
-    itineraries: rankValues(index.itineraries, scores.subarray(index.items.length)),
-    isCorrected,
-  };
+  rankDocuments(termMatches.reduce(intersectMatches)).forEach((documentIndex) => {
+    const item = index.items[documentIndex];
+    const itinerary = item ? undefined : index.itineraries[documentIndex - index.items.length];
+    if (item && (index.endTimes[documentIndex] ?? 0) > now) results.items.push(item);
+    if (itinerary) results.itineraries.push(itinerary);
+  });
+  return results;
 }

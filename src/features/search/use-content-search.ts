@@ -1,13 +1,11 @@
 import { useLocalQuery } from '@/database/local-queries';
 import { useTaxonomyLabel } from '@/features/content/content-labels';
 import { CONTENT_KEY } from '@/features/content/content-queries';
-import { getCuratedItineraries } from '@/features/content/content-store';
 import { useLanguage } from '@/i18n/i18n';
 import { useNow } from '@/lib/clock';
 
 import { searchContent, type SearchResults } from './search-content';
-import { createSearchIndex } from './search-index';
-import { getSearchableItems } from './search-store';
+import { loadSearchIndex } from './search-store';
 
 /** Ranked matches from the cached feed, without expired events; undefined while indexing. */
 export function useContentSearch(query: string): SearchResults | undefined {
@@ -16,13 +14,9 @@ export function useContentSearch(query: string): SearchResults | undefined {
   const now = useNow();
   const { data: index } = useLocalQuery(
     [CONTENT_KEY, language, 'search-index'],
-    async (database) => {
-      const [items, itineraries] = await Promise.all([
-        getSearchableItems(database, language),
-        getCuratedItineraries(database, language),
-      ]);
-      return createSearchIndex({ items, itineraries, language, getLabel });
-    },
+    (database) => loadSearchIndex(database, language, getLabel),
+    // Comparing a new index with the previous one would block the thread.
+    { structuralSharing: false },
   );
   return index && searchContent(index, query, now);
 }
