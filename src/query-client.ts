@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
 import { LIVE_KEY } from '@/features/live-data/use-live-query';
@@ -26,6 +27,8 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
       },
     }),
     maxAge: Infinity,
+    // Cached responses have the API's shape at the time of this version.
+    buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,

@@ -9,7 +9,6 @@ import { Touchable, type TouchableProps } from './touchable';
 const BUTTON_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'surfaceMuted', foreground: 'accent' },
-  danger: { background: 'dangerSurface', foreground: 'danger' },
   text: { background: 'transparent', foreground: 'accent' },
 } as const;
 

@@ -1,10 +1,14 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, type IconName } from './icon';
 import { Row, Text } from './primitives';
 import { useTheme } from './theme';
 import { Touchable } from './touchable';
+
+/** Tells the row where the selected chip is. */
+const SelectionContext = createContext<((layout?: LayoutRectangle) => void) | undefined>(undefined);
 
 type ChipProps = {
   label: string;
@@ -13,12 +17,18 @@ type ChipProps = {
   isSelected: boolean;
   icon?: IconName;
   onPress: () => void;
-  onLayout?: (event: LayoutChangeEvent) => void;
 };
 
-export function Chip({ label, kind, isSelected, icon, onPress, onLayout }: ChipProps): ReactNode {
+export function Chip({ label, kind, isSelected, icon, onPress }: ChipProps): ReactNode {
   const foreground = isSelected ? 'background' : 'text';
   const isButton = kind === 'menu' || kind === 'action';
+  const setSelectedLayout = use(SelectionContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (kind === 'radio' && isSelected) setSelectedLayout?.(layout);
+  }, [kind, isSelected, layout, setSelectedLayout]);
+
   return (
     <Touchable
       label={label}
@@ -26,7 +36,7 @@ export function Chip({ label, kind, isSelected, icon, onPress, onLayout }: ChipP
       aria-checked={isButton ? undefined : isSelected}
       justifyContent="center"
       onPress={onPress}
-      onLayout={onLayout}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
     >
       <Row
         gap="xs"
@@ -47,11 +57,20 @@ export function Chip({ label, kind, isSelected, icon, onPress, onLayout }: ChipP
   );
 }
 
-type ChipRowProps = { children: ReactNode; ref?: Ref<ScrollView> };
-
-/** Scrolls from edge to edge, and starts at the gutter. */
-export function ChipRow({ children, ref }: ChipRowProps): ReactNode {
+/** Scrolls from edge to edge, and keeps the selected "radio" chip in view. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const { spacing } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const ref = useRef<ScrollView>(null);
+  const [selectedLayout, setSelectedLayout] = useState<LayoutRectangle>();
+  const { x = 0, width = 0 } = selectedLayout ?? {};
+  const offset = x + width <= windowWidth ? 0 : x + (width - windowWidth) / 2;
+
+  useEffect(() => {
+    ref.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  }, [offset, isMotionReduced]);
+
   return (
     <ScrollView
       ref={ref}
@@ -65,7 +84,7 @@ export function ChipRow({ children, ref }: ChipRowProps): ReactNode {
         paddingVertical: spacing.xs,
       }}
     >
-      {children}
+      <SelectionContext value={setSelectedLayout}>{children}</SelectionContext>
     </ScrollView>
   );
 }

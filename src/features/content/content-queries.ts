@@ -29,3 +29,9 @@ export function useCuratedItineraries(): CuratedItinerary[] | undefined {
     getCuratedItineraries(database, lang),
   ).data;
 }
+
+/** The venues that `item` links to, in its order. */
+export function useLinkedPlaces(item: ContentSummary): ContentSummary[] {
+  const venues = useContentSummaries('venue') ?? [];
+  return (item.linkedPlaceIds ?? []).flatMap((id) => venues.filter((venue) => venue.id === id));
+}

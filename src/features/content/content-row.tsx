@@ -44,7 +44,7 @@ export function ContentRow({
 
   const kicker = joinParts([getLabel(item.subcategory ?? item.category), item.year?.toString()]);
   const schedule = scheduleLine ?? describeSchedule(item);
-  const whereabouts = joinParts([
+  const caption = joinParts([
     getDistrictName(item.district),
     distanceMeters !== undefined && formatDistance(distanceMeters, language),
     item.tags.includes('free') && getLabel('free'),
@@ -54,7 +54,7 @@ export function ContentRow({
     <Row paddingLeft="l" paddingRight={trailing ? 'xs' : 'l'}>
       <Touchable
         label={joinParts(
-          [item.title, kicker, formatScheduleLine(schedule), whereabouts, languageLabel],
+          [item.title, kicker, formatScheduleLine(schedule), caption, languageLabel],
           ', ',
         )}
         flex={1}
@@ -78,7 +78,7 @@ export function ContentRow({
             {item.title}
           </Text>
           <ScheduleText line={schedule} />
-          {whereabouts ? <Text variant="caption">{whereabouts}</Text> : null}
+          {caption ? <Text variant="caption">{caption}</Text> : null}
           <LanguageTag lang={item.lang} />
         </Box>
       </Touchable>

@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ContentImage } from '@/api/types';
@@ -15,10 +16,14 @@ type Props = BoxProps & {
   size: 'thumbnail' | 'full';
 };
 
-/** An item's image, cropped to the box. Offline, the other size is used if only that is cached. */
+/**
+ * An item's image, cropped to the box. Offline, the other size is used if only that is cached.
+ * A failed image is loaded again on reconnect.
+ */
 export function Poster({ image, category, size, children, ...boxProps }: Props): ReactNode {
   const { feed } = useServices();
   const [failedPaths, setFailedPaths] = useState<string[]>([]);
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && setFailedPaths([])), []);
   const paths =
     size === 'full' ? [image?.url, image?.thumbnailUrl] : [image?.thumbnailUrl, image?.url];
   const path = paths.find((candidate) => candidate && !failedPaths.includes(candidate));

@@ -3,18 +3,19 @@ import type { ReactNode } from 'react';
 import { ArticleHeader } from '@/features/content/article-header';
 import { getDistanceFromUser } from '@/features/content/content-distance';
 import { getDistrictName } from '@/features/content/content-labels';
-import { useContentSummaries } from '@/features/content/content-queries';
+import { useContentSummaries, useLinkedPlaces } from '@/features/content/content-queries';
 import { ContentRow } from '@/features/content/content-row';
 import type { ContentDetail } from '@/features/content/content-summary';
 import { MarkdownBody } from '@/features/content/markdown-body';
 import { SourceLinks } from '@/features/content/source-links';
+import { AddToItineraryButton } from '@/features/itineraries/add-to-itinerary-button';
 import { useLocation } from '@/features/location/use-location';
 import { useStrings } from '@/i18n/i18n';
 import { joinParts } from '@/lib/format';
 import { hasPosition } from '@/lib/geo';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { Box } from '@/ui/primitives';
+import { Box, Row } from '@/ui/primitives';
 import { SectionHeader } from '@/ui/section-header';
 
 import { formatYears, getStoryEra } from './eras';
@@ -28,15 +29,13 @@ type Props = {
   onShowOnMap: () => void;
   onOpenPlace: (id: string) => void;
   onOpenStory: (id: string) => void;
+  onOpenItinerary: (id: string) => void;
 };
 
 function LinkedPlaces({ story, onOpenPlace }: Pick<Props, 'story' | 'onOpenPlace'>): ReactNode {
   const t = useStrings(historyStrings);
   const { position } = useLocation();
-  const venues = useContentSummaries('venue') ?? [];
-  const places = (story.linkedPlaceIds ?? []).flatMap((id) =>
-    venues.filter((venue) => venue.id === id),
-  );
+  const places = useLinkedPlaces(story);
   if (places.length === 0) return null;
   return (
     <Box>
@@ -79,7 +78,8 @@ function AdjacentStories({ story, onOpenStory }: Pick<Props, 'story' | 'onOpenSt
 }
 
 /** Everything below a story's cover. */
-export function StoryContent({ story, onShowOnMap, onOpenPlace, onOpenStory }: Props): ReactNode {
+export function StoryContent(props: Props): ReactNode {
+  const { story, onShowOnMap, onOpenPlace, onOpenStory, onOpenItinerary } = props;
   const t = useStrings(historyStrings);
   const tEra = useStrings(eraStrings);
   return (
@@ -93,13 +93,20 @@ export function StoryContent({ story, onShowOnMap, onOpenPlace, onOpenStory }: P
         ])}
       />
       {hasPosition(story) && (
-        <Button
-          label={t('showOnMap')}
-          icon="map-marker-outline"
-          variant="secondary"
-          marginHorizontal="l"
-          onPress={onShowOnMap}
-        />
+        <Row gap="s" marginHorizontal="l">
+          <Button
+            label={t('showOnMap')}
+            icon="map-marker-outline"
+            variant="secondary"
+            flex={1}
+            onPress={onShowOnMap}
+          />
+          <AddToItineraryButton
+            stop={{ placeId: story.id, name: story.title, lat: story.lat, lng: story.lng }}
+            variant="filled"
+            onOpenItinerary={onOpenItinerary}
+          />
+        </Row>
       )}
       <Box>
         <Box paddingHorizontal="l">

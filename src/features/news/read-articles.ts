@@ -14,7 +14,7 @@ export function useIsArticleRead(id: string): boolean {
 
 export function useMarkArticleRead(id: string): void {
   const { mutate } = useLocalMutation(READ_ARTICLES_KEY, (database, articleId: string) =>
-    database.run('INSERT OR IGNORE INTO read_articles VALUES (?)', [articleId]),
+    database.run('INSERT OR IGNORE INTO read_articles (id) VALUES (?)', [articleId]),
   );
   useEffect(() => mutate(id), [mutate, id]);
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ContentRow } from '@/features/content/content-row';
+import { hasEnded } from '@/features/content/schedule';
 import { useLocation } from '@/features/location/use-location';
 import { useLanguage, useStrings } from '@/i18n/i18n';
+import { useNow } from '@/lib/clock';
 import { formatDistance, joinParts } from '@/lib/format';
 import { getDistanceMeters } from '@/lib/geo';
 import { IconTile } from '@/ui/icon-tile';
@@ -20,6 +22,7 @@ type Props = { entry: SavedEntry; trailing: ReactNode; onPress: () => void };
 export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
   const t = useStrings(savedPlacesStrings);
   const language = useLanguage();
+  const now = useNow();
   const { position } = useLocation();
   const distanceMeters = position && entry.position && getDistanceMeters(position, entry.position);
 
@@ -29,7 +32,9 @@ export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
         item={entry.item}
         distanceMeters={distanceMeters}
         scheduleLine={
-          entry.isListed ? undefined : { status: t('notListed'), statusColor: 'warning' }
+          entry.isListed || hasEnded(entry.item, now)
+            ? undefined
+            : { status: t('notListed'), statusColor: 'warning' }
         }
         trailing={trailing}
         onPress={onPress}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useContentSummaries } from '@/features/content/content-queries';
+import { useContentSummaries, useLinkedPlaces } from '@/features/content/content-queries';
 import { ContentRow } from '@/features/content/content-row';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { hasEnded } from '@/features/content/schedule';
@@ -37,16 +37,13 @@ type Props = {
 export function RelatedContent({ item, onOpenPlace, onOpenStory }: Props): ReactNode {
   const t = useStrings(venuesStrings);
   const now = useNow();
-  const venues = useContentSummaries('venue') ?? [];
+  const linkedPlaces = useLinkedPlaces(item);
   const stories = useContentSummaries('history_story') ?? [];
   const events = useContentSummaries('event') ?? [];
   const picks = useContentSummaries('weekend_pick') ?? [];
 
   const linksToItem = (other: ContentSummary): boolean =>
     other.linkedPlaceIds?.includes(item.id) ?? false;
-  const linkedPlaces = (item.linkedPlaceIds ?? []).flatMap((id) =>
-    venues.filter((venue) => venue.id === id),
-  );
   const linkedStories = stories
     .filter(linksToItem)
     .sort((first, second) => (first.year ?? 0) - (second.year ?? 0));

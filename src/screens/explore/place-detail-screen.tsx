@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CoverPage, CoverPageSkeleton } from '@/features/content/cover-page';
 import { MissingItemState } from '@/features/content/feed-states';
 import { MarkdownBody } from '@/features/content/markdown-body';
+import { hasEnded } from '@/features/content/schedule';
 import { toStopLocation } from '@/features/stations/station';
 import { StationRow } from '@/features/stations/station-row';
 import { PlaceActions } from '@/features/venues/place-actions';
@@ -13,6 +14,7 @@ import { RelatedContent } from '@/features/venues/related-content';
 import { usePlace } from '@/features/venues/use-place';
 import { venuesStrings } from '@/features/venues/venues.i18n';
 import { useStrings } from '@/i18n/i18n';
+import { useNow } from '@/lib/clock';
 import { hasPosition } from '@/lib/geo';
 import type { ScreenProps } from '@/navigation/routes';
 import { Banner } from '@/ui/banner';
@@ -22,6 +24,7 @@ import { SourceNote } from '@/ui/source-note';
 
 export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetail'>): ReactNode {
   const t = useStrings(venuesStrings);
+  const now = useNow();
   const place = usePlace(route.params.id);
   const goBack = (): void => navigation.goBack();
   if (place === undefined) return <CoverPageSkeleton onBack={goBack} />;
@@ -33,7 +36,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
     <CoverPage images={item.images} category={item.category} title={item.title} onBack={goBack}>
       <Box paddingHorizontal="l" gap="l">
         <PlaceHeading item={item} />
-        {!isListed && (
+        {!isListed && !hasEnded(item, now) && (
           <Banner
             tone="warning"
             icon="archive-outline"

@@ -85,6 +85,14 @@ describe('Story', () => {
     expect(await screen.findByRole('heading', { name: 'The Airlift' })).toBeOnTheScreen();
   });
 
+  it('offers to add the story to an itinerary', async () => {
+    await renderScreen('Story', { params });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Add to itinerary' }));
+
+    expect(await screen.findByRole('button', { name: 'New itinerary' })).toBeOnTheScreen();
+  });
+
   it('opens the map with its preview card for "Show on map"', async () => {
     await renderScreen('Story', { params });
 

@@ -31,6 +31,7 @@ export function StoryScreen({ navigation, route }: ScreenProps<'Story'>): ReactN
         story={story}
         onShowOnMap={() => navigation.push('HistoryMap', { storyId: story.id })}
         onOpenPlace={(id) => navigation.push('PlaceDetail', { id })}
+        onOpenItinerary={(id) => navigation.push('ItineraryEditor', { id })}
         // Replacing keeps the timeline one step back, however many stories are read in a row.
         onOpenStory={(id) => navigation.replace('Story', { id })}
       />

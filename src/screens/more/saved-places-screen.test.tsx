@@ -70,6 +70,25 @@ it('marks a past event as ended', async () => {
   expect(await screen.findByText('Ended')).toBeVisible();
 });
 
+it('marks a past event as ended after the feed has removed it', async () => {
+  const item = createContentItem({ id: 'gate', type: 'event', startsAt: '2027-01-09T19:00:00Z' });
+  await renderSavedPlaces([{ kind: 'content', item }], { feed: REMOVING_FEED });
+
+  expect(await screen.findByText('Ended')).toBeVisible();
+});
+
+it('keeps a correction that arrived before the removal', async () => {
+  const items = [createContentItem({ id: 'gate', title: 'Restored Gate' })];
+  const pages = [createFeedPage({ items, hasMore: true })];
+  const getPage = async () => pages.shift() ?? REMOVING_FEED.getPage();
+
+  await renderSavedPlaces([GATE], { feed: { getPage } });
+
+  expect(
+    await screen.findByRole('button', { name: /Restored Gate.*No longer listed/ }),
+  ).toBeVisible();
+});
+
 it('filters by category', async () => {
   await renderSavedPlaces([GATE, PHARMACY]);
 
