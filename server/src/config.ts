@@ -18,6 +18,7 @@ const vbbSchema = z.object({
 const serverSchema = z.object({
   ...databaseSchema.shape,
   ...vbbSchema.shape,
+  HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -41,9 +41,10 @@ export async function runServer(
   { config, database, logger }: Dependencies,
 ): Promise<void> {
   const server = createServer(getRequestListener(handleRequest));
-  await once(server.listen(config.PORT), 'listening');
+  await once(server.listen(config.PORT, config.HOST), 'listening');
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  logger.info({ port: (server.address() as AddressInfo).port }, 'listening');
+  const { address, port } = server.address() as AddressInfo;
+  logger.info({ address, port }, 'listening');
 
   await shutdownSignal;
   logger.info('shutting down');

@@ -20,10 +20,7 @@ beforeEach(async () => {
   await database.delete(disruptionPolls);
 });
 
-/** Sends SIGTERM to a server process while a keep-alive request waits for VBB's response. */
-async function terminateDuringRequest() {
-  const vbb = new EventEmitter();
-  const vbbUrl = await startLoopbackServer((_, response) => vbb.emit('request', response));
+async function startServerProcess(environment: Record<string, string>) {
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT], {
     env: {
       ...process.env,
@@ -31,14 +28,23 @@ async function terminateDuringRequest() {
       LOG_LEVEL: 'info',
       DATABASE_URL: databaseUrl,
       VBB_ACCESS_ID: TEST_ACCESS_ID,
-      VBB_API_URL: vbbUrl,
+      VBB_API_URL: 'http://127.0.0.1/unused',
+      ...environment,
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   const exit = once(child, 'exit');
   const log = createInterface(child.stdout);
-  const { port } = JSON.parse((await once(log, 'line'))[0]);
+  const { address, port } = JSON.parse((await once(log, 'line'))[0]);
+  return { child, exit, log, address, port };
+}
+
+/** Sends SIGTERM to a server process while a keep-alive request waits for VBB's response. */
+async function terminateDuringRequest() {
+  const vbb = new EventEmitter();
+  const vbbUrl = await startLoopbackServer((_, response) => vbb.emit('request', response));
+  const { child, exit, log, port } = await startServerProcess({ VBB_API_URL: vbbUrl });
 
   const agent = new Agent({ keepAlive: true, maxSockets: 1 });
   async function sendRequest(path: string): Promise<number> {
@@ -55,6 +61,14 @@ async function terminateDuringRequest() {
   vbbResponse.end('{}');
   return { status: await runningRequest, sendRequest, exit };
 }
+
+it('listens only on HOST', async () => {
+  expect((await startServerProcess({ HOST: '127.0.0.1' })).address).toBe('127.0.0.1');
+});
+
+it('listens on all interfaces without HOST, which a phone in development needs', async () => {
+  expect((await startServerProcess({ HOST: '' })).address).toBeOneOf(['::', '0.0.0.0']);
+});
 
 it('finishes a running request after SIGTERM, then exits with code 0', async () => {
   const { status, exit } = await terminateDuringRequest();
