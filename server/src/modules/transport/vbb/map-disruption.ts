@@ -17,13 +17,15 @@ const OPEN_END_THRESHOLD_MS = 10 * 365 * DAY_MS;
 
 const LIFT_PATTERN = /aufz[uü]g|fahrst[uü]hl|elevator|\blifts?\b/i;
 const PLANNED_PATTERN = /bau(stelle|arbeit|maßnahme)|constr|\bworks\b|geplant|\bplanned/i;
+const UNPLANNED_PATTERN =
+  /(un|nicht )geplant|(un|außer|ausser)planmä|\b(un|not |non-)(planned|scheduled)/i;
 
 function getKind(message: VbbMessage): Disruption['kind'] {
   const categoryNames = message.messageCategory.map(({ name }) => name);
   const labels = [message.head, message.icon, ...categoryNames].join(' ');
   const isStationNotice = message.affectedProduct.length === 0;
   if (LIFT_PATTERN.test(isStationNotice ? `${labels} ${message.text}` : labels)) return 'lift';
-  return PLANNED_PATTERN.test(labels) ? 'planned' : 'acute';
+  return PLANNED_PATTERN.test(labels) && !UNPLANNED_PATTERN.test(labels) ? 'planned' : 'acute';
 }
 
 function mapValidity(
