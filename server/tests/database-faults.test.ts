@@ -3,10 +3,10 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { connectDatabase, runTransaction, type Database } from '../src/db/client.ts';
 import { isConnectionError } from '../src/db/errors.ts';
+import { TERMINATE_CONNECTION, terminateNextConnection } from './support/lost-connection.ts';
 import { createTestApp } from './support/test-app.ts';
 import { useTestDatabase } from './support/test-database.ts';
 
-const TERMINATE_CONNECTION = 'SELECT pg_terminate_backend(pg_backend_pid())';
 const TRANSACTIONAL_PATH = '/places/search?query=Torstr';
 
 const { databaseUrl } = useTestDatabase();
@@ -15,11 +15,6 @@ function createPool(): Database {
   const database = connectDatabase(databaseUrl);
   onTestFinished(() => database.$client.end());
   return database;
-}
-
-/** The statement is queued ahead of the caller's first one, which in a transaction is BEGIN. */
-function terminateNextConnection({ $client: pool }: Database): void {
-  pool.once('acquire', (client) => client.query(TERMINATE_CONNECTION, () => undefined));
 }
 
 it('discards a connection that is lost before BEGIN', async () => {

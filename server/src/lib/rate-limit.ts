@@ -7,7 +7,7 @@ import { ApiError } from './errors.ts';
 const WINDOW_SECONDS = 60;
 
 /** Each trusted proxy appends one X-Forwarded-For entry; the client can forge the earlier ones. */
-function getClientAddress(context: Context, trustedProxyCount: number): string {
+export function getClientAddress(context: Context, trustedProxyCount: number): string {
   const forwardedAddress =
     trustedProxyCount > 0
       ? context.req.header('X-Forwarded-For')?.split(',').at(-trustedProxyCount)?.trim()

@@ -4,25 +4,26 @@ import type { Context, TypedResponse } from 'hono';
 import { accepts } from 'hono/accepts';
 import { LRUCache } from 'lru-cache';
 
+import { ApiError } from './errors.ts';
+
 /** VBB allows live data to be cached for at most 30 s. */
 const TTL_MS = 25_000;
-const DEFAULT_FAILURE_TTL_MS = 2_000;
+const FAILURE_TTL_MS = 2_000;
 const MAX_ENTRY_COUNT = 1_000;
 
-type CacheOptions = {
-  failureTtlMs?: number;
-  isCacheableError?: (error: unknown) => boolean;
-};
+type CacheOptions = { isCacheableError?: (error: ApiError) => boolean };
 
 type ResponseCache<Value> = {
   /** Undefined if `key` is not cached or its load fails. */
   find: (key: string) => Promise<Value | undefined>;
-  /** Concurrent calls with one `key` share one `load`. The TTL starts when `load` is called. */
-  getOrLoad: (key: string, load: () => Promise<Value>) => Promise<Value>;
+  /**
+   * Concurrent calls with one `key` share one `load`. The TTL starts when `load` is called.
+   * `onMiss` runs before `load`; an error that it throws reaches only this caller.
+   */
+  getOrLoad: (key: string, load: () => Promise<Value>, onMiss?: () => void) => Promise<Value>;
 };
 
 export function createResponseCache<Value>({
-  failureTtlMs = DEFAULT_FAILURE_TTL_MS,
   isCacheableError = () => true,
 }: CacheOptions = {}): ResponseCache<Value> {
   const entries = new LRUCache<string, Promise<Value>>({
@@ -38,14 +39,17 @@ export function createResponseCache<Value>({
   return {
     find: async (key) => entries.get(key)?.catch(() => undefined),
 
-    getOrLoad(key, load) {
+    async getOrLoad(key, load, onMiss) {
       const cachedEntry = entries.get(key);
       if (cachedEntry) return cachedEntry;
 
+      onMiss?.();
       const entry = load();
       entries.set(key, entry);
       entry.catch((error: unknown) => {
-        if (isCacheableError(error)) entries.set(key, entry, { ttl: failureTtlMs });
+        // A database error is no ApiError: cached, it would outlast PostgreSQL's recovery.
+        const isCacheable = error instanceof ApiError && isCacheableError(error);
+        if (isCacheable) entries.set(key, entry, { ttl: FAILURE_TTL_MS });
         else entries.delete(key);
       });
       return entry;

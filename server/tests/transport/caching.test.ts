@@ -2,6 +2,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { describe, expect, it } from 'vitest';
 
+import { terminateNextConnection } from '../support/lost-connection.ts';
 import {
   advanceClock,
   BOARD_PATH,
@@ -11,7 +12,7 @@ import {
 } from './support/transport-app.ts';
 import { buildDeparture, buildJourneyDetail } from './support/vbb-fixtures.ts';
 
-const { createTransportApp } = useTransportApp();
+const { database, createTransportApp } = useTransportApp();
 
 const Departure = ['12:05:00', '12:10:00', '12:15:00'].map((time) =>
   buildDeparture({ time, cancelled: true }),
@@ -115,6 +116,18 @@ it.each([
 
   expect(vbbUrls).toHaveLength(requestCount);
 });
+
+it.each([BOARD_PATH, JOURNEYS_PATH, '/transport/trips/1', '/transport/disruptions'])(
+  'does not cache a lost database connection for %s',
+  async (path) => {
+    const { getJson } = createTransportApp(buildJourneyDetail());
+    terminateNextConnection(database);
+
+    const statuses = [(await getJson(path)).status, (await getJson(path)).status];
+
+    expect(statuses).toEqual([503, 200]);
+  },
+);
 
 describe('compression', () => {
   function requestBoard(acceptEncoding: string) {

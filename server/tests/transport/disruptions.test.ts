@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { describe, expect, it } from 'vitest';
 
 import { advanceClock, createVbbError, useTransportApp } from './support/transport-app.ts';
@@ -53,6 +55,13 @@ describe('poll', () => {
     expect((await getJson(`${PATH}?lang=de`)).body.disruptions[0].text).toBe('de');
   });
 
+  it('is separate for each access id', async () => {
+    const demoApp = createTransportApp({ Message: [buildMessage()] }, { VBB_ACCESS_ID: 'demo' });
+    await demoApp.getJson(PATH);
+
+    expect((await createTransportApp().getJson(PATH)).body.disruptions).toEqual([]);
+  });
+
   it('is not served once it has expired and VBB fails', async () => {
     await getDisruptions(buildMessage());
 
@@ -73,6 +82,70 @@ describe('poll', () => {
 
   it('stores a text with a NUL character', async () => {
     expect(await getDisruptions(buildMessage({ id: 'a\0b' }))).toHaveLength(1);
+  });
+});
+
+describe('VBB outage', () => {
+  /** Two server instances. VBB answers after a delay, so that their polls can overlap. */
+  function createFailingApps() {
+    const vbb = { isDown: true };
+    async function answer() {
+      await sleep(10);
+      return vbb.isDown ? createVbbError('INT_ERR', 500)() : {};
+    }
+    return { vbb, apps: [createTransportApp(answer), createTransportApp(answer)] };
+  }
+
+  async function requestEvery30Seconds(apps, minutes: number) {
+    for (let seconds = 0; seconds < minutes * 60; seconds += 30) {
+      await Promise.all(apps.flatMap(({ getJson }) => [getJson(PATH), getJson(`${PATH}?lang=de`)]));
+      advanceClock(31);
+    }
+  }
+
+  it('costs two instances and two languages at most 32 requests in an hour', async () => {
+    const { apps } = createFailingApps();
+
+    await requestEvery30Seconds(apps, 57);
+
+    expect(apps.flatMap(({ vbbUrls }) => vbbUrls).length).toBeLessThanOrEqual(32);
+  });
+
+  it.each([
+    [0.5, 0],
+    [20, 300],
+  ])('of %d minutes ends for clients at most %i s later', async (minutes, seconds) => {
+    const { vbb, apps } = createFailingApps();
+    await requestEvery30Seconds(apps, minutes);
+
+    vbb.isDown = false;
+    advanceClock(seconds);
+
+    expect((await apps[0].getJson(PATH)).status).toBe(200);
+  });
+
+  it('is reported by another instance with the same code and Retry-After', async () => {
+    await createTransportApp(createVbbError('API_QUOTA')).getJson(PATH);
+    advanceClock(10);
+
+    const { body, headers } = await createTransportApp().getJson(PATH);
+
+    expect([body.error?.code, headers.get('Retry-After')]).toEqual(['QUOTA_EXHAUSTED', '20']);
+  });
+
+  it('does not lengthen the first retry delay of the next outage', async () => {
+    const { vbb, apps } = createFailingApps();
+    await requestEvery30Seconds(apps, 5);
+    for (const isDown of [false, true]) {
+      vbb.isDown = isDown;
+      advanceClock(11 * 60);
+      await apps[0].getJson(PATH);
+    }
+
+    vbb.isDown = false;
+    advanceClock(31);
+
+    expect((await apps[0].getJson(PATH)).status).toBe(200);
   });
 });
 
@@ -113,6 +186,16 @@ describe('disruption', () => {
   it.each([
     [{ messageCategory: [{ name: 'Baustelle' }] }, 'planned'],
     [{ icon: 'him_gen_constr' }, 'planned'],
+    [{ head: 'Geplante Sperrung' }, 'planned'],
+    [{ head: 'Planned closure' }, 'planned'],
+    [{ head: 'Gleisbauarbeiten' }, 'planned'],
+    [{ head: 'Ungeplante Sperrung' }, 'acute'],
+    [{ head: 'Nicht geplante Sperrung' }, 'acute'],
+    [{ head: 'Ungeplante Bauarbeiten' }, 'acute'],
+    [{ head: 'Außerplanmäßige Bauarbeiten' }, 'acute'],
+    [{ head: 'Unplanned closure' }, 'acute'],
+    [{ head: 'Unplanned works', icon: 'him_gen_constr' }, 'acute'],
+    [{ head: 'Unscheduled construction work' }, 'acute'],
     [{ head: 'Aufzug außer Betrieb', icon: 'him_gen_constr' }, 'lift'],
     [{ head: 'Notice', text: 'The lift is out of order', affectedProduct: undefined }, 'lift'],
     [{ text: 'No trains. The lift at the bus stop works.' }, 'acute'],

@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
+import { vbbRequestCounts } from '../../src/db/schema/transport.ts';
 import {
   advanceClock,
   BOARD_PATH,
@@ -8,7 +10,7 @@ import {
   useTransportApp,
 } from './support/transport-app.ts';
 
-const { createTransportApp } = useTransportApp();
+const { database, createTransportApp } = useTransportApp();
 
 const CARD_PATH = `${BOARD_PATH}?limit=3`;
 const PUBLIC_HOURLY_BOARD_LIMIT = 1200;
@@ -75,6 +77,13 @@ describe('hourly quota', () => {
     expect([body.error.code, app.vbbUrls.length]).toEqual(['QUOTA_EXHAUSTED', 2]);
   });
 
+  it('counts each access id separately', async () => {
+    const simulatorEnvironment = { VBB_ACCESS_ID: 'simulator' };
+    await sendRequests(createTransportApp({}, simulatorEnvironment), BOARD_PATH, 3);
+
+    expect((await createLimitedApp(3).getJson(BOARD_PATH)).status).toBe(200);
+  });
+
   it('counts each service separately', async () => {
     const app = createLimitedApp(3);
     await sendRequests(app, BOARD_PATH, 4);
@@ -103,6 +112,25 @@ describe('longer periods', () => {
     await sendRequests(app, BOARD_PATH, 21 * 12, 2 * 3600);
 
     expect(app.vbbUrls).toHaveLength(240);
+  });
+
+  it('grants 10 times the monthly limit a year, until New Year in Berlin', async () => {
+    vi.setSystemTime('2027-12-30T20:00:00+01:00');
+    const app = createLimitedApp(1);
+    await sendRequests(app, BOARD_PATH, 1, 3600);
+    // Sending the other 2,398 requests would take longer than the rest of this file.
+    await database
+      .update(vbbRequestCounts)
+      .set({ requestCount: 2399 })
+      .where(eq(vbbRequestCounts.period, 'year'));
+
+    const [granted, refused] = await sendRequests(app, BOARD_PATH, 2, 3600);
+
+    expect([granted.status, refused.status, refused.headers.get('Retry-After')]).toEqual([
+      200,
+      503,
+      String(26 * 3600),
+    ]);
   });
 });
 

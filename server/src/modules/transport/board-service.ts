@@ -18,11 +18,13 @@ type CachedBoard = {
   cardsByLimit: Map<number, CompressedJson<Board>>;
 };
 
+type BoardRequest = { stopId: string; language: Language; clientAddress: string };
+
 type BoardService = {
   /** Accepts unvalidated values: only valid ones can have a cache entry. */
   findCachedBoard: (stopId: string, language: string) => Promise<CompressedJson<Board> | undefined>;
-  getBoard: (stopId: string, language: Language) => Promise<CompressedJson<Board>>;
-  getCard: (stopId: string, language: Language, limit: number) => Promise<CompressedJson<Board>>;
+  getBoard: (request: BoardRequest) => Promise<CompressedJson<Board>>;
+  getCard: (request: BoardRequest, limit: number) => Promise<CompressedJson<Board>>;
 };
 
 function getCacheKey(stopId: string, language: string): string {
@@ -40,16 +42,17 @@ export function createBoardService(context: TransportContext): BoardService {
   });
 
   function getOrLoadBoard(
-    stopId: string,
-    language: Language,
+    { stopId, language, clientAddress }: BoardRequest,
     quotaPercent?: number,
   ): Promise<CachedBoard> {
-    return cache.getOrLoad(getCacheKey(stopId, language), async () => {
+    async function loadBoard(): Promise<CachedBoard> {
       const source = describeSource(context);
       await assertStopExists(context, 'stopId', stopId);
       const departures = await fetchDepartures(context.vbb, stopId, language, quotaPercent);
       return { fullBoard: compressJson({ departures, ...source }), cardsByLimit: new Map() };
-    });
+    }
+    const onMiss = (): void => context.countCacheMiss('departureBoard', clientAddress);
+    return cache.getOrLoad(getCacheKey(stopId, language), loadBoard, onMiss);
   }
 
   return {
@@ -57,21 +60,17 @@ export function createBoardService(context: TransportContext): BoardService {
       return (await cache.find(getCacheKey(stopId, language)))?.fullBoard;
     },
 
-    async getBoard(stopId, language) {
-      const { fullBoard } = await getOrLoadBoard(stopId, language).catch((error: unknown) => {
+    async getBoard(request) {
+      const { fullBoard } = await getOrLoadBoard(request).catch((error: unknown) => {
         // This request joined the load of a card, and only the cards' share of the quota is used.
-        if (error instanceof ReservedQuotaError) return getOrLoadBoard(stopId, language);
+        if (error instanceof ReservedQuotaError) return getOrLoadBoard(request);
         throw error;
       });
       return fullBoard;
     },
 
-    async getCard(stopId, language, limit) {
-      const { fullBoard, cardsByLimit } = await getOrLoadBoard(
-        stopId,
-        language,
-        CARD_QUOTA_PERCENT,
-      );
+    async getCard(request, limit) {
+      const { fullBoard, cardsByLimit } = await getOrLoadBoard(request, CARD_QUOTA_PERCENT);
       const card = cardsByLimit.get(limit) ?? createCard(fullBoard, limit);
       cardsByLimit.set(limit, card);
       return card;

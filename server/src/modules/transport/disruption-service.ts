@@ -7,15 +7,13 @@ import {
   createResponseCache,
   type CompressedJson,
 } from '../../lib/response-cache.ts';
+import { runWithBackoff } from './poll-backoff.ts';
 import type { TransportContext } from './transport-context.ts';
 import type { Disruption, DisruptionList } from './transport-schemas.ts';
 import { fetchDisruptions } from './vbb/gateway.ts';
 
 /** The shortest round interval at which two languages fit the public tier's yearly quota. */
 const POLL_INTERVAL_MS = 10 * 60_000;
-
-/** Longer than for other services, because the quota allows only 60 requests an hour. */
-const FAILURE_TTL_MS = 30_000;
 
 type Poll = typeof disruptionPolls.$inferSelect;
 
@@ -24,7 +22,7 @@ type DisruptionService = {
 };
 
 async function findRecentPoll(
-  { database, sourceName }: TransportContext,
+  { database, accessIdHash }: TransportContext,
   language: Language,
 ): Promise<Poll | undefined> {
   const [poll] = await database
@@ -33,7 +31,7 @@ async function findRecentPoll(
     .where(
       and(
         eq(disruptionPolls.language, language),
-        eq(disruptionPolls.sourceName, sourceName),
+        eq(disruptionPolls.accessIdHash, accessIdHash),
         gt(disruptionPolls.fetchedAt, new Date(Date.now() - POLL_INTERVAL_MS)),
       ),
     );
@@ -41,16 +39,20 @@ async function findRecentPoll(
 }
 
 async function runPoll(
-  { database, vbb, sourceName }: TransportContext,
+  { database, vbb, accessIdHash }: TransportContext,
   language: Language,
 ): Promise<Poll> {
+  const key = { accessIdHash, language };
   const fetchedAt = new Date();
-  const disruptions = await fetchDisruptions(vbb, language);
-  const poll = { language, sourceName, fetchedAt, disruptions };
+  const disruptions = await runWithBackoff(database, key, () => fetchDisruptions(vbb, language));
+  const poll = { ...key, fetchedAt, disruptions };
   await database
     .insert(disruptionPolls)
     .values(poll)
-    .onConflictDoUpdate({ target: disruptionPolls.language, set: poll });
+    .onConflictDoUpdate({
+      target: [disruptionPolls.accessIdHash, disruptionPolls.language],
+      set: poll,
+    });
   return poll;
 }
 
@@ -61,9 +63,7 @@ function isCurrent({ validFrom, validUntil }: Disruption, now: number): boolean 
 }
 
 export function createDisruptionService(context: TransportContext): DisruptionService {
-  const cache = createResponseCache<CompressedJson<DisruptionList>>({
-    failureTtlMs: FAILURE_TTL_MS,
-  });
+  const cache = createResponseCache<CompressedJson<DisruptionList>>();
   return {
     getDisruptions: (language) =>
       cache.getOrLoad(language, async () => {
@@ -72,7 +72,7 @@ export function createDisruptionService(context: TransportContext): DisruptionSe
         return compressJson({
           disruptions: poll.disruptions.filter((disruption) => isCurrent(disruption, Date.now())),
           fetchedAt: poll.fetchedAt.toISOString(),
-          sourceName: poll.sourceName,
+          sourceName: context.sourceName,
         });
       }),
   };

@@ -9,13 +9,18 @@ import {
   createResponseCache,
   type CompressedJson,
 } from '../../lib/response-cache.ts';
+import type { LimitedService } from './client-limit.ts';
 import { assertStopExists, describeSource, type TransportContext } from './transport-context.ts';
 import type { JourneyPage, RefreshedJourney, Trip } from './transport-schemas.ts';
 import { fetchJourneys, fetchRefreshedJourney, fetchTrip } from './vbb/gateway.ts';
 import type { JourneySearch } from './vbb/journey-search.ts';
 import { decodeToken } from './vbb/journey-token.ts';
 
-type Lookup<Key, Body> = (key: Key, language: Language) => Promise<CompressedJson<Body>>;
+type Lookup<Key, Body> = (
+  key: Key,
+  language: Language,
+  clientAddress: string,
+) => Promise<CompressedJson<Body>>;
 
 type JourneyService = {
   searchJourneys: Lookup<JourneySearch, JourneyPage>;
@@ -24,11 +29,17 @@ type JourneyService = {
 };
 
 function createCachedLookup<Key, Body>(
+  { countCacheMiss }: TransportContext,
+  service: LimitedService,
   load: (key: Key, language: Language) => Promise<Body>,
 ): Lookup<Key, Body> {
   const cache = createResponseCache<CompressedJson<Body>>();
-  return (key, language) =>
-    cache.getOrLoad(JSON.stringify([key, language]), () => load(key, language).then(compressJson));
+  return (key, language, clientAddress) =>
+    cache.getOrLoad(
+      JSON.stringify([key, language]),
+      () => load(key, language).then(compressJson),
+      () => countCacheMiss(service, clientAddress),
+    );
 }
 
 /** Refuses, without spending quota, the searches that VBB would refuse. */
@@ -48,13 +59,13 @@ async function assertSearchable(context: TransportContext, search: JourneySearch
 
 export function createJourneyService(context: TransportContext): JourneyService {
   return {
-    searchJourneys: createCachedLookup(async (search, language) => {
+    searchJourneys: createCachedLookup(context, 'trip', async (search, language) => {
       const source = describeSource(context);
       await assertSearchable(context, search);
       return { ...(await fetchJourneys(context.vbb, search, language)), ...source };
     }),
 
-    refreshJourney: createCachedLookup(async (refreshToken, language) => {
+    refreshJourney: createCachedLookup(context, 'recon', async (refreshToken, language) => {
       const source = describeSource(context);
       const token = decodeToken(refreshToken);
       const journey = token && (await fetchRefreshedJourney(context.vbb, token, language));
@@ -62,7 +73,7 @@ export function createJourneyService(context: TransportContext): JourneyService 
       return { journey, ...source };
     }),
 
-    getTrip: createCachedLookup(async (tripId, language) => {
+    getTrip: createCachedLookup(context, 'journeyDetail', async (tripId, language) => {
       const source = describeSource(context);
       const trip = await fetchTrip(context.vbb, tripId, language);
       if (!trip) throw new ApiError('TRIP_NOT_FOUND', 'tripId: unknown or expired');

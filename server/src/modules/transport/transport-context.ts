@@ -4,12 +4,19 @@ import type { Dependencies } from '../../app.ts';
 import type { Database } from '../../db/client.ts';
 import { stops } from '../../db/schema/stops.ts';
 import { ApiError } from '../../lib/errors.ts';
+import { createClientLimit, type CountCacheMiss } from './client-limit.ts';
 import { createVbbClient } from './vbb/client.ts';
 import type { Vbb } from './vbb/gateway.ts';
-import { createQuota } from './vbb/quota.ts';
+import { createQuota, hashAccessId } from './vbb/quota.ts';
 
 /** What the transport services share. */
-export type TransportContext = { database: Database; vbb: Vbb; sourceName: string };
+export type TransportContext = {
+  database: Database;
+  vbb: Vbb;
+  sourceName: string;
+  accessIdHash: string;
+  countCacheMiss: CountCacheMiss;
+};
 
 export function createTransportContext(dependencies: Dependencies): TransportContext {
   const { config, database, logger, transportSource } = dependencies;
@@ -23,7 +30,13 @@ export function createTransportContext(dependencies: Dependencies): TransportCon
       }),
     reportProblem: (problem) => logger.warn({ problem }, 'VBB record rejected'),
   };
-  return { database, vbb, sourceName: transportSource.sourceName };
+  return {
+    database,
+    vbb,
+    sourceName: transportSource.sourceName,
+    accessIdHash: hashAccessId(config),
+    countCacheMiss: createClientLimit(config.RATE_LIMIT_PER_MINUTE),
+  };
 }
 
 /** Call this before the VBB request, so that `fetchedAt` never understates the age of the data. */

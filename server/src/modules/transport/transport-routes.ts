@@ -1,4 +1,5 @@
 import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi';
+import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import type { Dependencies } from '../../app.ts';
@@ -9,6 +10,7 @@ import {
   languageParameter,
 } from '../../lib/api-schemas.ts';
 import { ApiError } from '../../lib/errors.ts';
+import { getClientAddress } from '../../lib/rate-limit.ts';
 import { sendCompressedJson } from '../../lib/response-cache.ts';
 import { createRouter } from '../../lib/router.ts';
 import { createBoardService } from './board-service.ts';
@@ -93,6 +95,8 @@ export function createTransportRoutes(dependencies: Dependencies): OpenAPIHono {
   const { findCachedBoard, getBoard, getCard } = createBoardService(transportContext);
   const { searchJourneys, refreshJourney, getTrip } = createJourneyService(transportContext);
   const { getDisruptions } = createDisruptionService(transportContext);
+  const getAddress = (context: Context): string =>
+    getClientAddress(context, dependencies.config.TRUSTED_PROXY_COUNT);
 
   const router = createRouter();
   // The busiest route: a cache hit skips parameter validation, which takes longer than the lookup.
@@ -109,22 +113,24 @@ export function createTransportRoutes(dependencies: Dependencies): OpenAPIHono {
     .openapi(departuresRoute, async (context) => {
       const { stopId } = context.req.valid('param');
       const { lang, limit } = context.req.valid('query');
-      const board = await (limit ? getCard(stopId, lang, limit) : getBoard(stopId, lang));
+      const request = { stopId, language: lang, clientAddress: getAddress(context) };
+      const board = await (limit ? getCard(request, limit) : getBoard(request));
       return sendCompressedJson(context, board);
     })
     .openapi(journeysRoute, async (context) => {
       const query = context.req.valid('query');
-      const page = await searchJourneys(parseJourneySearch(query), query.lang);
+      const page = await searchJourneys(parseJourneySearch(query), query.lang, getAddress(context));
       return sendCompressedJson(context, page);
     })
     .openapi(refreshJourneyRoute, async (context) => {
       const { refreshToken, lang } = context.req.valid('json');
-      return sendCompressedJson(context, await refreshJourney(refreshToken, lang));
+      const journey = await refreshJourney(refreshToken, lang, getAddress(context));
+      return sendCompressedJson(context, journey);
     })
     .openapi(tripRoute, async (context) => {
       const { tripId } = context.req.valid('param');
       const { lang } = context.req.valid('query');
-      return sendCompressedJson(context, await getTrip(tripId, lang));
+      return sendCompressedJson(context, await getTrip(tripId, lang, getAddress(context)));
     })
     .openapi(disruptionsRoute, async (context) => {
       const { lang } = context.req.valid('query');

@@ -1,7 +1,11 @@
 import { afterEach, beforeAll, beforeEach, vi } from 'vitest';
 
 import { stops } from '../../../src/db/schema/stops.ts';
-import { disruptionPolls, vbbRequestCounts } from '../../../src/db/schema/transport.ts';
+import {
+  disruptionPollFailures,
+  disruptionPolls,
+  vbbRequestCounts,
+} from '../../../src/db/schema/transport.ts';
 import { createTestApp } from '../../support/test-app.ts';
 import { useTestDatabase } from '../../support/test-database.ts';
 import { ALEXANDERPLATZ, STATIONS, ZOO } from './vbb-fixtures.ts';
@@ -42,6 +46,7 @@ export function useTransportApp() {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date(NOW) });
     await database.delete(vbbRequestCounts);
     await database.delete(disruptionPolls);
+    await database.delete(disruptionPollFailures);
   });
   afterEach(() => vi.useRealTimers());
 

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { sql } from 'drizzle-orm';
 import type { DateTime } from 'luxon';
 
@@ -32,7 +34,7 @@ type Counter = typeof vbbRequestCounts.$inferSelect;
 /** One atomic statement, so concurrent callers each receive different counts. */
 function addToCounters(
   database: Database,
-  service: VbbService,
+  { accessIdHash, service }: Pick<Counter, 'accessIdHash' | 'service'>,
   now: DateTime,
   amount: number,
 ): Promise<Counter[]> {
@@ -40,6 +42,7 @@ function addToCounters(
     .insert(vbbRequestCounts)
     .values(
       PERIODS.map((period) => ({
+        accessIdHash,
         service,
         period,
         periodStart: now.startOf(period).toJSDate(),
@@ -47,7 +50,12 @@ function addToCounters(
       })),
     )
     .onConflictDoUpdate({
-      target: [vbbRequestCounts.service, vbbRequestCounts.period, vbbRequestCounts.periodStart],
+      target: [
+        vbbRequestCounts.accessIdHash,
+        vbbRequestCounts.service,
+        vbbRequestCounts.period,
+        vbbRequestCounts.periodStart,
+      ],
       set: { requestCount: sql`${vbbRequestCounts.requestCount} + ${amount}` },
     })
     .returning();
@@ -57,18 +65,25 @@ export function getHourlyLimit(service: VbbService, config: VbbConfig): number {
   return HOURLY_LIMITS[service][config.VBB_TIER] * config.VBB_QUOTA_MULTIPLIER;
 }
 
+/** Identifies the access id in the database, which must not store the secret itself. */
+export function hashAccessId(config: VbbConfig): string {
+  return createHash('sha256').update(config.VBB_ACCESS_ID).digest('hex');
+}
+
 export function createQuota(database: Database, config: VbbConfig): ConsumeQuota {
+  const accessIdHash = hashAccessId(config);
   return async (service, quotaPercent) => {
     const now = toBerlinTime(new Date());
+    const key = { accessIdHash, service };
     const hourlyLimit = getHourlyLimit(service, config);
-    const exceededCounters = (await addToCounters(database, service, now, 1)).filter(
+    const exceededCounters = (await addToCounters(database, key, now, 1)).filter(
       ({ period, requestCount }) =>
         requestCount > (hourlyLimit * PERIOD_FACTORS[period] * quotaPercent) / 100,
     );
     if (exceededCounters.length === 0) return;
 
     // Undone here, not by a rollback: a transaction would lock the counters across round trips.
-    await addToCounters(database, service, now, -1);
+    await addToCounters(database, key, now, -1);
     const resetTimes = exceededCounters.map(({ period }) =>
       now
         .startOf(period)
