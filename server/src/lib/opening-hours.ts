@@ -1,11 +1,13 @@
 import { LRUCache } from 'lru-cache';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 
-import { CITY_CENTRE, TIME_ZONE } from '../city.ts';
+import { CITY_CENTRE } from '../city.ts';
 import { toBerlinTime } from './berlin-time.ts';
+import { cutRangesAtMidnight, restoreClosingTime } from './overnight-hours.ts';
+import { setProcessTimeZone } from './process-time-zone.ts';
 
-// opening_hours has no time zone option: it evaluates rules in the time zone of the process.
-process.env.TZ = TIME_ZONE;
+// opening_hours evaluates rules in the time zone of the process.
+setProcessTimeZone();
 
 type Interval = { start: Date; end: Date };
 /** `isUnknown` marks an open end ("18:00+") or a condition ("by appointment"). */
@@ -20,21 +22,56 @@ const LOCATION = {
   address: { country_code: 'de', state: 'Berlin' },
 } as unknown as nominatim_object;
 
+const SHORT_TIME_WARNINGS = ['ambiguous_single_digit_hour', 'without_minutes'];
+const RANGE_ENDING_BEFORE_NOON = /(0[1-9]|1[0-2]):\d\d-(0[1-9]|1[01]):\d\d/;
+
 // Holds one evaluated day per value, because a parsed value occupies tens of kilobytes.
 const dayScheduleCache = new LRUCache<string, Schedule>({ max: 50_000 });
+
+// Thousands of items can share a few values, and parsing is slow.
+const twelveHourCache = new LRUCache<string, boolean>({
+  max: 10_000,
+  memoMethod: (value) => {
+    const hours = new OpeningHours(value, LOCATION);
+    return (
+      hours.getStructuredWarnings().some(({ type }) => SHORT_TIME_WARNINGS.includes(type)) &&
+      RANGE_ENDING_BEFORE_NOON.test(hours.prettifyValue())
+    );
+  },
+});
+
+/** A night that was restored past midnight can reach the next day's interval. */
+function mergeIntervals(intervals: EvaluatedInterval[]): EvaluatedInterval[] {
+  const mergedIntervals: EvaluatedInterval[] = [];
+  for (const interval of intervals) {
+    const previous = mergedIntervals.at(-1);
+    if (previous?.isUnknown !== interval.isUnknown || previous.end < interval.start) {
+      mergedIntervals.push({ ...interval });
+    } else if (previous.end < interval.end) {
+      previous.end = interval.end;
+    }
+  }
+  return mergedIntervals;
+}
 
 /**
  * Evaluates the whole days from `firstDate` to `lastDate`, because the library throws
  * on a range that starts in the repeated hour of the autumn clock change.
  */
 function evaluateSchedule(value: string, firstDate: Date, lastDate: Date): Schedule {
-  const start = toBerlinTime(firstDate).startOf('day').toJSDate();
+  const firstDay = toBerlinTime(firstDate).startOf('day');
+  const start = firstDay.toJSDate();
   const end = toBerlinTime(lastDate).startOf('day').plus({ days: 1 }).toJSDate();
   try {
-    const intervals = new OpeningHours(value, LOCATION)
-      .getOpenIntervals(start, end)
-      .map(([from, to, isUnknown]) => ({ start: from, end: to, isUnknown }));
-    return { start, end, intervals };
+    const intervals = new OpeningHours(cutRangesAtMidnight(value), LOCATION)
+      // The previous day's night can reach into the first day.
+      .getOpenIntervals(firstDay.minus({ days: 1 }).toJSDate(), end)
+      .map(([from, to, isUnknown, comment]) => ({
+        start: from,
+        end: restoreClosingTime(to, comment),
+        isUnknown,
+      }));
+    return { start, end, intervals: mergeIntervals(intervals) };
   } catch {
     return { start, end };
   }
@@ -56,6 +93,11 @@ function getDaySchedule(value: string, date: Date): Schedule {
 /** Whether `value` is in OpenStreetMap's opening_hours syntax. */
 export function isValidOpeningHours(value: string): boolean {
   return getDaySchedule(value, new Date()).intervals !== undefined;
+}
+
+/** Whether a valid `value` has a range such as "9-5", which would be read as 09:00-05:00. */
+export function hasTwelveHourTimes(value: string): boolean {
+  return twelveHourCache.memo(value);
 }
 
 /** Undefined if `value` is invalid, or open-ended or conditional at `date`. */

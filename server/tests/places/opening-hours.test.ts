@@ -47,12 +47,48 @@ describe('isOpenAt', () => {
     expect(isOpenAt('Sa 22:00-06:00', new Date('2027-01-10T03:00+01:00'))).toBe(true);
   });
 
+  it.each([
+    'Fr 22:00-05:00; Sa 22:00-05:00',
+    'Fr 22:00-29:00; Sa 10:00-18:00',
+    'Fr 12:00-15:00,18:00-02:00; Sa off',
+    'Mo-Su 20:00-02:00; Sa 10:00-18:00',
+    'Jan Fr 22:00-05:00, Th 20:00-23:00; Jan 16 off',
+  ])('stays open after midnight on Friday for "%s"', (value) => {
+    expect(isOpenAt(value, new Date('2027-01-16T01:00+01:00'))).toBe(true);
+  });
+
+  it('is closed in the night after a day off', () => {
+    expect(isOpenAt('Mo-Su 20:00-02:00; PH off', new Date('2027-03-09T01:00+01:00'))).toBe(false);
+  });
+
   it.each(['18:00+', '"by appointment"', 'ab 18 Uhr'])('is unknown for "%s"', (value) => {
     expect(isOpenAt(value, new Date('2027-01-11T20:00+01:00'))).toBeUndefined();
   });
 
   it('is known in the repeated hour of the autumn clock change', () => {
     expect(isOpenAt('Su 02:30-10:00', new Date('2027-10-31T02:10+01:00'))).toBe(true);
+  });
+
+  it('gives each night to the day on which it starts, also around a clock change', () => {
+    const weekdays = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+    const weeks = fc.array(fc.tuple(fc.nat(23), fc.nat(23)), { minLength: 7, maxLength: 7 });
+    const firstDate = DateTime.fromISO('2027-03-26T00:45', { zone: 'Europe/Berlin' });
+
+    const property = fc.property(weeks, fc.constantFrom('; ', ', '), (week, separator) => {
+      const value = week
+        .map(([start, end], index) => `${weekdays[index]} ${start}:00-${end}:00`)
+        .join(separator);
+      for (let hours = 0; hours < 4 * 24; hours += 1) {
+        const date = firstDate.plus({ hours });
+        const [start, end] = week[date.weekday - 1];
+        const [previousStart, previousEnd] = week.at(date.weekday - 2);
+        const isInOwnRange = date.hour >= start && (end <= start || date.hour < end);
+        const isInPreviousNight = previousEnd <= previousStart && date.hour < previousEnd;
+        expect(isOpenAt(value, date.toJSDate())).toBe(isInOwnRange || isInPreviousNight);
+      }
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 50 });
   });
 
   it('agrees with the Berlin wall clock for instants in any order', () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { REGION_BOUNDS } from '../../city.ts';
 import { parseBerlinDate } from '../../lib/berlin-time.ts';
 import { normalizeName } from '../../lib/normalize-name.ts';
-import { isValidOpeningHours } from '../../lib/opening-hours.ts';
+import { hasTwelveHourTimes, isValidOpeningHours } from '../../lib/opening-hours.ts';
 
 // YAML is read without type guessing, so every scalar arrives here as a string.
 
@@ -92,4 +92,7 @@ export const dateField = createScalarField(
 export const openingHoursField = createScalarField(
   'opening hours in OpenStreetMap syntax, such as "Tu-Su 10:00-18:00; PH off"',
   (text) => (text.length <= 500 && isValidOpeningHours(text) ? text : undefined),
+).refine(
+  (text) => !hasTwelveHourTimes(text),
+  'expected 24-hour times with four digits, such as 09:00-17:00: "9-5" would end at 05:00',
 );
