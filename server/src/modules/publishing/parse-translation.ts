@@ -2,12 +2,9 @@ import type { z } from 'zod';
 
 import type { Translation } from './content-types.ts';
 import { MAX_BODY_LENGTH } from './field-schemas.ts';
-import { parseYamlFields, type ReportProblem } from './yaml-fields.ts';
+import { parseYamlFields, type ReportFileProblem } from './yaml-fields.ts';
 
 const FRONT_MATTER = /^(\s*---[ \t]*\n(?:.*?\n)??)[ \t]*---[ \t]*(?:\n|$)(.*)/s;
-
-/** YAML would silently drop the end of "title: Platform #17" as a comment. */
-const UNQUOTED_NUMBER_SIGN = /^ *(?:(\w+):|-) +[^\s"'|>[].* #\S/m;
 
 /** The destination of an inline link, a link definition or an autolink. */
 const LINK_DESTINATION =
@@ -37,7 +34,7 @@ function findBodyProblems(body: string): string[] {
 export function parseTranslation(
   text: string,
   frontMatterSchema: z.ZodType<Omit<Translation, 'body'>>,
-  report: ReportProblem,
+  report: ReportFileProblem,
 ): Translation | undefined {
   const match = FRONT_MATTER.exec(text);
   if (!match) {
@@ -45,10 +42,6 @@ export function parseTranslation(
     return undefined;
   }
   const [, frontMatter = '', markdown = ''] = match;
-  const truncatedField = UNQUOTED_NUMBER_SIGN.exec(frontMatter);
-  if (truncatedField) {
-    report({ field: truncatedField[1], message: 'expected quotes around a value with "#"' });
-  }
   const fields = parseYamlFields(frontMatter, frontMatterSchema, report);
   const body = markdown.trim();
   for (const message of findBodyProblems(body)) report({ field: 'body', message });

@@ -5,8 +5,9 @@ import { FAILSAFE_SCHEMA, load, Type, YAMLException } from 'js-yaml';
 import { z } from 'zod';
 
 import type { ContentProblem } from './content-types.ts';
+import { createTruncationListener } from './truncated-text.ts';
 
-export type ReportProblem = (problem: Omit<ContentProblem, 'file'>) => void;
+export type ReportFileProblem = (problem: Omit<ContentProblem, 'file'>) => void;
 
 const MAX_TEXT_FILE_BYTES = 100_000;
 
@@ -38,7 +39,7 @@ export function createFieldsSchema<Shape extends z.ZodRawShape>(
 }
 
 /** Returns the text with LF line ends and composed umlauts. */
-export function readTextFile(path: string, report: ReportProblem): string | undefined {
+export function readTextFile(path: string, report: ReportFileProblem): string | undefined {
   const { size } = statSync(path);
   if (size > MAX_TEXT_FILE_BYTES) {
     report({ message: `expected at most ${MAX_TEXT_FILE_BYTES / 1000} kB, found ${size} bytes` });
@@ -52,7 +53,7 @@ export function readTextFile(path: string, report: ReportProblem): string | unde
   return text.replace(/\r\n?/g, '\n').normalize();
 }
 
-function reportIssue(issue: z.core.$ZodIssue, report: ReportProblem): void {
+function reportIssue(issue: z.core.$ZodIssue, report: ReportFileProblem): void {
   const path = issue.path.map((key) => (typeof key === 'number' ? key + 1 : String(key)));
   const fieldPaths =
     issue.code === 'unrecognized_keys' ? issue.keys.map((key) => [...path, key]) : [path];
@@ -65,7 +66,7 @@ function describeSyntaxError(error: unknown): string {
     error instanceof YAMLException && error.mark
       ? `${error.reason} in line ${error.mark.line + 1}`
       : String(error);
-  return `expected valid YAML (${cause}). Put a value in quotes if it contains ": " or starts with a symbol`;
+  return `expected valid YAML (${cause}). Put a value in quotes if it contains ": " or "#", or starts with a symbol`;
 }
 
 /** An empty field counts as absent. `visited` is needed because YAML aliases can form cycles. */
@@ -78,21 +79,46 @@ function unsetEmptyValues(node: unknown, visited = new Set<unknown>()): void {
   }
 }
 
-export function parseYamlFields<T>(
+/** Returns the unvalidated document, or undefined after a syntax error. */
+export function parseYaml(
   text: string,
-  schema: z.ZodType<T>,
-  report: ReportProblem,
-): T | undefined {
+  report: ReportFileProblem,
+): { fields: unknown } | undefined {
+  const truncatedFields = new Set<string>();
   let fields: unknown;
   try {
     // Text pasted from a web page has no-break spaces, which YAML does not accept as separators.
-    fields = load(text.replaceAll('\u00A0', ' '), { schema: TEXT_SCHEMA });
+    fields = load(text.replaceAll('\u00A0', ' '), {
+      schema: TEXT_SCHEMA,
+      listener: createTruncationListener(truncatedFields),
+    });
   } catch (error) {
     report({ message: describeSyntaxError(error) });
     return undefined;
   }
+  for (const field of truncatedFields) {
+    const message = 'expected quotes around a value with "#", or two spaces before a "# comment"';
+    report({ field, message });
+  }
   unsetEmptyValues(fields);
+  return { fields };
+}
+
+export function validateFields<T>(
+  fields: unknown,
+  schema: z.ZodType<T>,
+  report: ReportFileProblem,
+): T | undefined {
   const result = schema.safeParse(fields);
   for (const issue of result.error?.issues ?? []) reportIssue(issue, report);
   return result.data;
+}
+
+export function parseYamlFields<T>(
+  text: string,
+  schema: z.ZodType<T>,
+  report: ReportFileProblem,
+): T | undefined {
+  const document = parseYaml(text, report);
+  return document && validateFields(document.fields, schema, report);
 }
