@@ -170,6 +170,21 @@ describe('directory', () => {
     await expect(checkFiles(files)).rejects.toThrow('expected a published venue');
   });
 
+  it('reports a link to a venue whose directory holds only ignored files', async () => {
+    const files = {
+      'venue/gone/.DS_Store': '',
+      ...createItem('history_story/a', { linkedPlaceIds: '[gone]' }),
+    };
+
+    await expect(checkFiles(files)).rejects.toThrow('expected the id of a venue, found "gone"');
+  });
+
+  it('accepts the id of a directory that holds only ignored files for another type', async () => {
+    const { entries } = await checkFiles({ 'venue/a/.DS_Store': '', ...createItem('news/a') });
+
+    expect(entries).toHaveLength(1);
+  });
+
   it('reports every problem at once', async () => {
     const files = {
       ...createItem('news/a', { category: 'sport', sourceUrl: 'example.org' }),
@@ -177,5 +192,55 @@ describe('directory', () => {
     };
 
     await expect(checkFiles(files)).rejects.toThrow('3 problem(s)');
+  });
+});
+
+describe('an item with several problems', () => {
+  async function listReportedFields(files: Files): Promise<string[]> {
+    const { message } = await checkFiles(files).catch((error) => error);
+    return [...message.matchAll(/^\S+: ([\w.]+): /gm)].map(([, field]) => field).sort();
+  }
+
+  it.each([
+    [
+      'event',
+      {
+        category: 'opera',
+        startsAt: '2027-02-02',
+        endsAt: '2027-02-01',
+        images: '[absent.svg]',
+        linkedPlaceIds: '[absent]',
+      },
+      ['category', 'endsAt', 'images', 'linkedPlaceIds'],
+    ],
+    ['event', { colour: 'red', lat: 52.5 }, ['colour', 'lng', 'startsAt']],
+    [
+      'venue',
+      { sourceUrl: 'a', subcategory: 'bar', lat: 52.1 },
+      ['lat', 'sourceUrl', 'subcategory'],
+    ],
+    [
+      'history_story',
+      { era: 'then', endYear: 1900, linkedPlaceIds: '[Not an id, absent]' },
+      ['endYear', 'era', 'linkedPlaceIds', 'linkedPlaceIds.1'],
+    ],
+    [
+      'itinerary',
+      { stops: '[{ stayMinutes: long }, { placeId: absent, stayMinutes: 5 }]' },
+      ['stops.1', 'stops.1.stayMinutes', 'stops.2.placeId'],
+    ],
+  ])('reports each of them for the %s %j', async (type, fields, expectedFields) => {
+    expect(await listReportedFields(createItem(`${type}/a`, fields))).toEqual(expectedFields);
+  });
+
+  it('does not compare an invalid field with others', async () => {
+    const files = createItem('event/a', {
+      startsAt: 'soon',
+      endsAt: '2027-02-01',
+      lat: 'north',
+      lng: 13.4,
+    });
+
+    expect(await listReportedFields(files)).toEqual(['lat', 'startsAt']);
   });
 });

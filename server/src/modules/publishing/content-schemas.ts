@@ -12,7 +12,14 @@ import {
   TAGS,
   VENUE_SUBCATEGORIES,
 } from '../feed/taxonomy.ts';
-import type { ImageReference, ItemEntry, ItemFacts, ItineraryFacts } from './content-types.ts';
+import type {
+  ImageReference,
+  ItemEntry,
+  ItemFacts,
+  ItineraryFacts,
+  References,
+  StopFacts,
+} from './content-types.ts';
 import {
   createChoiceField,
   createIntegerField,
@@ -27,13 +34,10 @@ import {
   openingHoursField,
   webUrlField,
 } from './field-schemas.ts';
+import { addProblem, createFieldsCheck } from './fields-check.ts';
 import { createFieldsSchema } from './yaml-fields.ts';
 
 const MAX_STOP_COUNT = 20;
-
-function addProblem(context: z.RefinementCtx, field: string, message: string): void {
-  context.addIssue({ code: 'custom', path: [field], message });
-}
 
 const altTextField = createTextField(300).optional();
 const imageField: z.ZodType<ImageReference> = z.preprocess(
@@ -68,22 +72,24 @@ const commonFields = {
   publishedAt: instantField,
 };
 
-function checkPosition(
-  { district, lat, lng }: Pick<ItemFacts, 'district' | 'lat' | 'lng'>,
-  context: z.RefinementCtx,
-): void {
-  if (lat === undefined || lng === undefined) {
-    if (lat !== lng) addProblem(context, lat ? 'lng' : 'lat', 'expected both lat and lng');
-  } else if (district && !isInsideBounds({ lat, lng }, CITY_BOUNDS)) {
-    addProblem(context, 'lat', `expected a position in ${district}, found one outside Berlin`);
-  }
-}
+type Position = Pick<ItemFacts, 'district' | 'lat' | 'lng'>;
+
+const POSITION_CHECKS = [
+  createFieldsCheck<Position>(['lat', 'lng'], ({ lat, lng }, context) => {
+    if (!lat !== !lng) addProblem(context, lat ? 'lng' : 'lat', 'expected both lat and lng');
+  }),
+  createFieldsCheck<Position>(['district', 'lat', 'lng'], ({ district, lat, lng }, context) => {
+    if (district && lat && lng && !isInsideBounds({ lat, lng }, CITY_BOUNDS)) {
+      addProblem(context, 'lat', `expected a position in ${district}, found one outside Berlin`);
+    }
+  }),
+];
 
 function createArticleSchema(categories: readonly string[]): z.ZodType<ItemFacts> {
   return createFieldsSchema({
     category: createChoiceField(categories),
     ...commonFields,
-  }).superRefine(checkPosition);
+  }).check(...POSITION_CHECKS);
 }
 
 const subcategoriesByCategory = new Map<string, readonly string[]>(
@@ -98,42 +104,66 @@ const venueSchema = createFieldsSchema({
   lat: latitudeField,
   lng: longitudeField,
 })
-  .superRefine(checkPosition)
-  .superRefine(({ category, subcategory }, context) => {
-    const subcategories = subcategoriesByCategory.get(category) ?? [];
-    if (subcategory && !subcategories.includes(subcategory)) {
-      const message = `expected one of ${subcategories.join(', ')} for ${category}, found "${subcategory}"`;
-      addProblem(context, 'subcategory', message);
-    }
-  });
+  .check(...POSITION_CHECKS)
+  .check(
+    createFieldsCheck(['category', 'subcategory'], ({ category, subcategory }, context) => {
+      const subcategories = subcategoriesByCategory.get(category) ?? [];
+      if (subcategory && !subcategories.includes(subcategory)) {
+        const message = `expected one of ${subcategories.join(', ')} for ${category}, found "${subcategory}"`;
+        addProblem(context, 'subcategory', message);
+      }
+    }),
+  );
 
-const weekendPickSchema = createFieldsSchema({
-  category: createChoiceField(EVENT_CATEGORIES),
-  ...commonFields,
-  startsAt: dateField.optional(),
-  endsAt: dateField.optional(),
-  linkedPlaceIds: linkedPlacesField.optional(),
-})
-  .superRefine(checkPosition)
-  .transform(({ startsAt: start, endsAt: end, ...facts }, context): ItemFacts => {
-    if (start && facts.openingHours && !end) {
-      addProblem(context, 'endsAt', 'expected a date, because startsAt and openingHours are set');
-    }
-    // A start date without a time and without an end is an all-day event.
-    const last = end ?? (start?.hasTime ? undefined : start);
-    const startsAt = start?.dateTime.toJSDate();
-    const endsAt = last && (last.hasTime ? last.dateTime.toJSDate() : getEndOfDay(last.dateTime));
+type ParsedDate = z.output<typeof dateField>;
+type Times = { startsAt?: ParsedDate; endsAt?: ParsedDate; openingHours?: string };
+
+function resolveSpan({
+  startsAt: start,
+  endsAt: end,
+}: Times): Record<'startsAt' | 'endsAt', Date | undefined> {
+  // A start date without a time and without an end is an all-day event.
+  const last = end ?? (start?.hasTime ? undefined : start);
+  return {
+    startsAt: start?.dateTime.toJSDate(),
+    endsAt: last && (last.hasTime ? last.dateTime.toJSDate() : getEndOfDay(last.dateTime)),
+  };
+}
+
+const SPAN_CHECKS = [
+  createFieldsCheck<Times>(['startsAt', 'endsAt'], (times, context) => {
+    const { startsAt, endsAt } = resolveSpan(times);
     if (startsAt && endsAt && endsAt <= startsAt) {
       addProblem(context, 'endsAt', 'expected a date and time after startsAt');
     }
-    return { ...facts, startsAt, endsAt };
-  });
+  }),
+  createFieldsCheck<Times>(['startsAt', 'endsAt', 'openingHours'], (times, context) => {
+    if (times.startsAt && times.openingHours && !times.endsAt) {
+      addProblem(context, 'endsAt', 'expected a date, because startsAt and openingHours are set');
+    }
+  }),
+];
 
-const eventSchema = weekendPickSchema.superRefine(({ startsAt, openingHours }, context) => {
-  if (!startsAt && !openingHours) {
-    addProblem(context, 'startsAt', 'expected a date, or openingHours for a regular event');
-  }
-});
+const EVENT_START_CHECK = createFieldsCheck<Times>(
+  ['startsAt', 'openingHours'],
+  (times, context) => {
+    if (!times.startsAt && !times.openingHours) {
+      addProblem(context, 'startsAt', 'expected a date, or openingHours for a regular event');
+    }
+  },
+);
+
+function createEventSchema(...checks: z.core.$ZodCheck<Times>[]): z.ZodType<ItemFacts> {
+  return createFieldsSchema({
+    category: createChoiceField(EVENT_CATEGORIES),
+    ...commonFields,
+    startsAt: dateField.optional(),
+    endsAt: dateField.optional(),
+    linkedPlaceIds: linkedPlacesField.optional(),
+  })
+    .check(...POSITION_CHECKS, ...SPAN_CHECKS, ...checks)
+    .transform((facts) => ({ ...facts, ...resolveSpan(facts) }));
+}
 
 const storySchema = createFieldsSchema({
   category: createChoiceField(['history']).default('history'),
@@ -147,20 +177,22 @@ const storySchema = createFieldsSchema({
     20,
   ).optional(),
 })
-  .superRefine(checkPosition)
-  .superRefine(({ year, endYear }, context) => {
-    if (endYear !== undefined && (year === undefined || endYear < year)) {
-      addProblem(context, 'endYear', 'expected year to be set, and endYear not before it');
-    }
-  });
+  .check(...POSITION_CHECKS)
+  .check(
+    createFieldsCheck(['year', 'endYear'], ({ year, endYear }, context) => {
+      if (endYear !== undefined && (year === undefined || endYear < year)) {
+        addProblem(context, 'endYear', 'expected year to be set, and endYear not before it');
+      }
+    }),
+  );
 
 /** Compiled, like itemFrontMatterSchema, because a directory can hold thousands of items. */
 export const ITEM_SCHEMAS: Record<ItemEntry['type'], z.ZodType<ItemFacts>> = {
   news: z.compile(createArticleSchema(NEWS_CATEGORIES)),
   essential: z.compile(createArticleSchema(ESSENTIAL_CATEGORIES)),
   venue: z.compile(venueSchema),
-  event: z.compile(eventSchema),
-  weekend_pick: z.compile(weekendPickSchema),
+  event: z.compile(createEventSchema(EVENT_START_CHECK)),
+  weekend_pick: z.compile(createEventSchema()),
   history_story: z.compile(storySchema),
 };
 
@@ -170,12 +202,17 @@ const stopSchema = createFieldsSchema({
   lat: latitudeField.optional(),
   lng: longitudeField.optional(),
   stayMinutes: createIntegerField(0, 720),
-}).transform(({ placeId, name, lat, lng, stayMinutes }, context) => {
-  if (placeId && !name && !lat && !lng) return { placeId, stayMinutes };
-  if (!placeId && name && lat && lng) return { name, lat, lng, stayMinutes };
-  context.addIssue('expected either placeId, or name, lat and lng');
-  return z.NEVER;
-});
+})
+  .check(
+    createFieldsCheck(['placeId', 'name', 'lat', 'lng'], ({ placeId, name, lat, lng }, context) => {
+      const isValid = placeId ? !name && !lat && !lng : name && lat && lng;
+      if (!isValid) context.addIssue('expected either placeId, or name, lat and lng');
+    }),
+  )
+  .transform(({ placeId, name, lat, lng, stayMinutes }): StopFacts => {
+    if (placeId) return { placeId, stayMinutes };
+    return name && lat && lng ? { name, lat, lng, stayMinutes } : z.NEVER;
+  });
 
 export const itinerarySchema: z.ZodType<ItineraryFacts> = createFieldsSchema({
   theme: createChoiceField(ITINERARY_THEMES),
@@ -184,6 +221,24 @@ export const itinerarySchema: z.ZodType<ItineraryFacts> = createFieldsSchema({
   }),
   images: imagesField,
   publishedAt: instantField.optional(),
+});
+
+function createValidEntriesField<T>(element: z.ZodType<T>): z.ZodType<T[]> {
+  return z
+    .array(z.unknown())
+    .catch([])
+    .transform((values) => values.flatMap((value) => element.safeParse(value).data ?? []));
+}
+
+/** Reads the valid references of an invalid item.yaml, so that the same run checks them too. */
+export const referencesSchema: z.ZodType<References> = z.object({
+  images: createValidEntriesField(imageField),
+  linkedPlaceIds: createValidEntriesField(idField),
+  stops: z
+    .array(z.object({ placeId: idField.optional() }).catch({}))
+    .optional()
+    .catch(undefined),
+  publishedAt: instantField.optional().catch(undefined),
 });
 
 const summaryFields = {

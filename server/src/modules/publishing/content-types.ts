@@ -57,6 +57,14 @@ export type ItineraryFacts = {
   publishedAt?: Date;
 };
 
+/** The part of item.yaml that is checked against other files. */
+export type References = {
+  images: ImageReference[];
+  linkedPlaceIds?: string[];
+  stops?: (StopFacts | { placeId?: string })[];
+  publishedAt?: Date;
+};
+
 export type ItemEntry = {
   id: string;
   type: ContentItem['type'];

@@ -3,19 +3,24 @@ import { join } from 'node:path';
 
 import { LANGUAGES } from '../../lib/languages.ts';
 import { findImageProblem, MAX_IMAGE_BYTES } from '../images/image-conversion.ts';
-import type { Content, ContentEntry, ContentProblem } from './content-types.ts';
+import type { Content, ContentProblem, References } from './content-types.ts';
 import {
   IMAGES_DIRECTORY_NAME,
   isDirectory,
   listEntries,
-  listFileNames,
+  listImagePaths,
   readEntry,
+  type EntryDraft,
   type EntryLocation,
 } from './read-entries.ts';
 import { formatProblem } from './yaml-fields.ts';
 
-/** The instant until which `entry` stays out of the feed, if that is in the future. */
-export function getHoldBackDate({ facts: { publishedAt } }: ContentEntry): Date | undefined {
+/** The instant until which the entry stays out of the feed, if that is in the future. */
+export function getHoldBackDate({
+  facts: { publishedAt },
+}: {
+  facts: References;
+}): Date | undefined {
   return publishedAt && publishedAt.getTime() > Date.now() ? publishedAt : undefined;
 }
 
@@ -33,25 +38,27 @@ function findDuplicateIds(locations: EntryLocation[]): ContentProblem[] {
     }));
 }
 
-function listPlaceReferences(entry: ContentEntry): { field: string; placeId: string }[] {
-  if (entry.type !== 'itinerary') {
-    return (
-      entry.facts.linkedPlaceIds?.map((placeId) => ({ field: 'linkedPlaceIds', placeId })) ?? []
-    );
-  }
-  return entry.facts.stops.flatMap((stop, index) =>
-    'placeId' in stop ? [{ field: `stops.${index + 1}.placeId`, placeId: stop.placeId }] : [],
-  );
+function listPlaceReferences({
+  linkedPlaceIds = [],
+  stops = [],
+}: References): { field: string; placeId: string }[] {
+  return [
+    ...linkedPlaceIds.map((placeId) => ({ field: 'linkedPlaceIds', placeId })),
+    ...stops.flatMap((stop, index) =>
+      'placeId' in stop && stop.placeId
+        ? [{ field: `stops.${index + 1}.placeId`, placeId: stop.placeId }]
+        : [],
+    ),
+  ];
 }
 
-/** `locations` includes invalid venues, so that their problems are not repeated for each link. */
-function findPlaceProblems(entries: ContentEntry[], locations: EntryLocation[]): ContentProblem[] {
-  const venueIds = new Set(locations.filter(({ type }) => type === 'venue').map(({ id }) => id));
+function findPlaceProblems(entries: EntryDraft[]): ContentProblem[] {
+  const venueIds = new Set(entries.filter(({ type }) => type === 'venue').map(({ id }) => id));
   const holdBackDates = new Map(entries.map((entry) => [entry.id, getHoldBackDate(entry)]));
   const problems: ContentProblem[] = [];
   for (const entry of entries) {
     const file = getFactsPath(entry);
-    for (const { field, placeId } of listPlaceReferences(entry)) {
+    for (const { field, placeId } of listPlaceReferences(entry.facts)) {
       const placeDate = holdBackDates.get(placeId);
       if (!venueIds.has(placeId)) {
         problems.push({ file, field, message: `expected the id of a venue, found "${placeId}"` });
@@ -64,8 +71,8 @@ function findPlaceProblems(entries: ContentEntry[], locations: EntryLocation[]):
   return problems;
 }
 
-function findStopNoteProblems(entry: ContentEntry): ContentProblem[] {
-  if (entry.type !== 'itinerary') return [];
+function findStopNoteProblems(entry: EntryDraft): ContentProblem[] {
+  if (!entry.facts.stops) return [];
 
   const stopCount = entry.facts.stops.length;
   return LANGUAGES.flatMap((language) => {
@@ -76,13 +83,16 @@ function findStopNoteProblems(entry: ContentEntry): ContentProblem[] {
   });
 }
 
-async function findImageProblems({ entries, imagesDirectory }: Content): Promise<ContentProblem[]> {
-  const fileNames = new Set(isDirectory(imagesDirectory) ? listFileNames(imagesDirectory) : []);
+async function findImageProblems(
+  entries: EntryDraft[],
+  imagesDirectory: string,
+): Promise<ContentProblem[]> {
+  const pathsByFileName = listImagePaths(imagesDirectory);
   const usedFileNames = new Set<string>();
   const problems: ContentProblem[] = [];
   for (const entry of entries) {
     for (const { file } of entry.facts.images) {
-      if (fileNames.has(file)) {
+      if (pathsByFileName.has(file)) {
         usedFileNames.add(file);
       } else {
         const message = `expected the name of a file in ${IMAGES_DIRECTORY_NAME}/, found "${file}"`;
@@ -90,8 +100,8 @@ async function findImageProblems({ entries, imagesDirectory }: Content): Promise
       }
     }
   }
-  for (const fileName of usedFileNames) {
-    const path = join(imagesDirectory, fileName);
+  for (const [fileName, path] of pathsByFileName) {
+    if (!usedFileNames.has(fileName)) continue;
     const { size } = await stat(path);
     const message =
       size > MAX_IMAGE_BYTES
@@ -107,19 +117,20 @@ export async function loadContent(directory: string): Promise<Content> {
   if (!isDirectory(directory)) throw new Error(`Expected a content directory at ${directory}`);
 
   const fileProblems: ContentProblem[] = [];
-  const locations = listEntries(directory, fileProblems);
-  const entries = locations.flatMap(
-    (location) => readEntry(directory, location, fileProblems) ?? [],
+  const drafts = listEntries(directory, fileProblems).map((entryDirectory) =>
+    readEntry(directory, entryDirectory, fileProblems),
   );
-  const content = { entries, imagesDirectory: join(directory, IMAGES_DIRECTORY_NAME) };
+  const imagesDirectory = join(directory, IMAGES_DIRECTORY_NAME);
   const problems = [
     ...fileProblems,
-    ...findDuplicateIds(locations),
-    ...findPlaceProblems(entries, locations),
-    ...entries.flatMap(findStopNoteProblems),
-    ...(await findImageProblems(content)),
+    ...findDuplicateIds(drafts),
+    ...findPlaceProblems(drafts),
+    ...drafts.flatMap(findStopNoteProblems),
+    ...(await findImageProblems(drafts, imagesDirectory)),
   ];
-  if (problems.length === 0) return content;
+  if (problems.length === 0) {
+    return { entries: drafts.flatMap(({ validEntry }) => validEntry ?? []), imagesDirectory };
+  }
 
   const summary = `${problems.length} problem(s) in ${directory}`;
   throw new Error([...problems.map(formatProblem), summary].join('\n'));

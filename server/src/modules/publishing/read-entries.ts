@@ -1,8 +1,6 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { z } from 'zod';
-
 import { LANGUAGES } from '../../lib/languages.ts';
 import { CONTENT_TYPES } from '../feed/taxonomy.ts';
 import {
@@ -10,13 +8,22 @@ import {
   itemFrontMatterSchema,
   itineraryFrontMatterSchema,
   itinerarySchema,
+  referencesSchema,
 } from './content-schemas.ts';
-import type { ContentEntry, ContentProblem, Translations } from './content-types.ts';
+import type { ContentEntry, ContentProblem, References, Translations } from './content-types.ts';
 import { idField } from './field-schemas.ts';
 import { parseTranslation } from './parse-translation.ts';
-import { parseYamlFields, readTextFile, type ReportProblem } from './yaml-fields.ts';
+import { parseYaml, readTextFile, validateFields, type ReportFileProblem } from './yaml-fields.ts';
 
 export type EntryLocation = Pick<ContentEntry, 'type' | 'id'>;
+type EntryDirectory = EntryLocation & { fileNames: string[] };
+
+/** What could be read of an entry. `validEntry` is undefined if item.yaml is invalid. */
+export type EntryDraft = EntryLocation & {
+  facts: References;
+  translations: Translations;
+  validEntry?: ContentEntry;
+};
 
 export const IMAGES_DIRECTORY_NAME = 'images';
 const ENTRY_TYPES = [...CONTENT_TYPES, 'itinerary'] as const;
@@ -26,7 +33,7 @@ const ENTRY_FILE_NAMES = [FACTS_FILE_NAME, ...LANGUAGES.map((language) => `${lan
 /** Files that operating systems and text editors leave behind. */
 const IGNORED_NAME = /^(\.|~\$|Thumbs\.db$|desktop\.ini$|__MACOSX$|Icon\r$)|(~|\.bak)$/i;
 
-export function listFileNames(directory: string): string[] {
+function listFileNames(directory: string): string[] {
   return readdirSync(directory)
     .filter((name) => !IGNORED_NAME.test(name))
     .sort();
@@ -36,8 +43,14 @@ export function isDirectory(path: string): boolean {
   return statSync(path, { throwIfNoEntry: false })?.isDirectory() ?? false;
 }
 
-export function listEntries(directory: string, problems: ContentProblem[]): EntryLocation[] {
-  const locations: EntryLocation[] = [];
+/** Keyed by the NFC file name, as item.yaml is read. macOS may store a name in NFD. */
+export function listImagePaths(imagesDirectory: string): Map<string, string> {
+  const fileNames = isDirectory(imagesDirectory) ? listFileNames(imagesDirectory) : [];
+  return new Map(fileNames.map((name) => [name.normalize(), join(imagesDirectory, name)]));
+}
+
+export function listEntries(directory: string, problems: ContentProblem[]): EntryDirectory[] {
+  const entryDirectories: EntryDirectory[] = [];
   for (const name of listFileNames(directory)) {
     if (name === IMAGES_DIRECTORY_NAME || /^readme\b/i.test(name)) continue;
 
@@ -48,42 +61,41 @@ export function listEntries(directory: string, problems: ContentProblem[]): Entr
       continue;
     }
     for (const id of listFileNames(join(directory, type))) {
-      const message = isDirectory(join(directory, type, id))
-        ? idField.safeParse(id).error?.issues[0]?.message
-        : `expected a directory with ${ENTRY_FILE_NAMES.join(', ')}`;
+      const path = join(directory, type, id);
+      if (!isDirectory(path)) {
+        const message = `expected a directory with ${ENTRY_FILE_NAMES.join(', ')}`;
+        problems.push({ file: `${type}/${id}`, message });
+        continue;
+      }
+      const fileNames = listFileNames(path);
+      // Git leaves the directory of a deleted item behind if it holds an ignored file.
+      if (fileNames.length === 0) continue;
+
+      const message = idField.safeParse(id).error?.issues[0]?.message;
       if (message) problems.push({ file: `${type}/${id}`, message });
-      else locations.push({ type, id });
+      else entryDirectories.push({ type, id, fileNames });
     }
   }
-  return locations;
+  return entryDirectories;
 }
 
-/**
- * Returns undefined if item.yaml is invalid. Reads synchronously, which for thousands of small
- * files is several times faster than the thread pool.
- */
+/** Reads synchronously: for thousands of small files, the thread pool is several times slower. */
 export function readEntry(
   directory: string,
-  { type, id }: EntryLocation,
+  { type, id, fileNames }: EntryDirectory,
   problems: ContentProblem[],
-): ContentEntry | undefined {
+): EntryDraft {
   const entryPath = `${type}/${id}`;
-  const fileNames = listFileNames(join(directory, entryPath));
-  if (fileNames.length === 0) return undefined;
 
   function parseFile<T>(
     name: string,
-    parse: (text: string, report: ReportProblem) => T | undefined,
+    parse: (text: string, report: ReportFileProblem) => T | undefined,
   ): T | undefined {
     if (!fileNames.includes(name)) return undefined;
     const file = `${entryPath}/${name}`;
-    const report: ReportProblem = (problem) => problems.push({ file, ...problem });
+    const report: ReportFileProblem = (problem) => problems.push({ file, ...problem });
     const text = readTextFile(join(directory, file), report);
     return text === undefined ? undefined : parse(text, report);
-  }
-
-  function parseFacts<T>(schema: z.ZodType<T>): T | undefined {
-    return parseFile(FACTS_FILE_NAME, (text, report) => parseYamlFields(text, schema, report));
   }
 
   problems.push(...findFileNameProblems(entryPath, fileNames));
@@ -95,12 +107,23 @@ export function readEntry(
       parseTranslation(text, frontMatterSchema, report),
     );
   }
-  if (type === 'itinerary') {
-    const facts = parseFacts(itinerarySchema);
+
+  function validateEntry(fields: unknown, report: ReportFileProblem): ContentEntry | undefined {
+    if (type === 'itinerary') {
+      const facts = validateFields(fields, itinerarySchema, report);
+      return facts && { id, type, facts, translations };
+    }
+    const facts = validateFields(fields, ITEM_SCHEMAS[type], report);
     return facts && { id, type, facts, translations };
   }
-  const facts = parseFacts(ITEM_SCHEMAS[type]);
-  return facts && { id, type, facts, translations };
+
+  const { fields, validEntry } =
+    parseFile(FACTS_FILE_NAME, (text, report) => {
+      const document = parseYaml(text, report);
+      return document && { ...document, validEntry: validateEntry(document.fields, report) };
+    }) ?? {};
+  const facts = validEntry?.facts ?? referencesSchema.safeParse(fields).data ?? { images: [] };
+  return { id, type, facts, translations, validEntry };
 }
 
 function findFileNameProblems(entryPath: string, fileNames: string[]): ContentProblem[] {
