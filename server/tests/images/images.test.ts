@@ -2,10 +2,10 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { images } from '../../src/db/schema/images.ts';
-import { convertToWebp } from '../../src/modules/images/image-conversion.ts';
+import { CONVERSION_SETTINGS, convertToWebp } from '../../src/modules/images/image-conversion.ts';
 import { createItem, useTestFeed, writeFiles } from '../support/test-content.ts';
 
 const { database, app, getJson, publish, getItem } = useTestFeed();
@@ -76,6 +76,62 @@ it('gives a changed image a new URL', async () => {
   const second = await publishImage('a.svg', createSvg('<circle r="2"/>'));
 
   expect(second.url).not.toBe(first.url);
+});
+
+it('gives an image a new URL when the conversion settings change', async () => {
+  const photo = await createPhoto(20, 10).png().toBuffer();
+  const first = await publishImage('a.png', photo);
+  const spy = vi.spyOn(CONVERSION_SETTINGS.raster.webp, 'quality', 'get').mockReturnValue(50);
+  onTestFinished(() => spy.mockRestore());
+
+  const second = await publishImage('a.png', photo);
+
+  expect(second.url).not.toBe(first.url);
+});
+
+it('finds an image whose file name has decomposed umlauts', async () => {
+  const { url } = await publishImage('köpenick.svg'.normalize('NFD'), createSvg(''));
+
+  expect((await app.request(url)).status).toBe(200);
+});
+
+describe('publishing', () => {
+  function createIllustratedItem(id: string, radius: number) {
+    return {
+      ...createItem(`news/${id}`, { images: '[a.svg]' }),
+      'images/a.svg': createSvg(`<circle r="${radius}"/>`),
+    };
+  }
+
+  async function getStatuses({ url, thumbnailUrl }): Promise<number[]> {
+    return [(await app.request(url)).status, (await app.request(thumbnailUrl)).status];
+  }
+
+  it('deletes an image that no item refers to any more', async () => {
+    const image = await publishImage('a.svg', createSvg(''));
+
+    await publish(createItem('news/a'));
+
+    expect(await getStatuses(image)).toEqual([404, 404]);
+  });
+
+  it('keeps an image that only another origin refers to', async () => {
+    await publish(createIllustratedItem('sample', 1), { origin: 'samples' });
+
+    await publish(createItem('news/a'));
+
+    expect(await getStatuses((await getItem('sample')).images[0])).toEqual([200, 200]);
+  });
+
+  it('keeps the images of concurrent runs', async () => {
+    const ids = ['a', 'b', 'c', 'd'];
+
+    await Promise.all(
+      ids.map((id, index) => publish(createIllustratedItem(id, index + 10), { origin: id })),
+    );
+
+    expect(await database.$count(images)).toBe(2 * ids.length);
+  });
 });
 
 it('does not convert an unchanged image again', async () => {

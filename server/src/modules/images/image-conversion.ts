@@ -7,8 +7,20 @@ const SUPPORTED_FORMATS = ['svg', 'jpeg', 'png'];
 /** Rendered from a buffer, an SVG cannot load these references: they would be left blank. */
 const EXTERNAL_REFERENCE = /<(?:image|use|feImage|\w+:include)\b[^<>]*href\s*=\s*["'](?!#|data:)/;
 
+/** Part of each stored image's name, so that a change here converts all images again. */
+export const CONVERSION_SETTINGS = {
+  autoOrient: true,
+  maxHeightPerWidth: 2,
+  // Lossy WebP halves the colour resolution, which blurs the edges of flat artwork.
+  vector: { resize: { fit: 'inside' }, webp: { lossless: true } },
+  raster: { resize: { fit: 'inside', withoutEnlargement: true }, webp: { quality: 82 } },
+} as const;
+
 function openImage(bytes: Buffer): Sharp {
-  return sharp(bytes, { autoOrient: true, limitInputPixels: MAX_IMAGE_PIXELS });
+  return sharp(bytes, {
+    autoOrient: CONVERSION_SETTINGS.autoOrient,
+    limitInputPixels: MAX_IMAGE_PIXELS,
+  });
 }
 
 /** Decodes the image, and returns why it cannot be published, if so. */
@@ -30,11 +42,9 @@ export async function findImageProblem(bytes: Buffer): Promise<string | undefine
 /** sharp drops all metadata, including the GPS position of a photo. */
 export async function convertToWebp(bytes: Buffer, width: number): Promise<Buffer> {
   const isVector = (await openImage(bytes).metadata()).format === 'svg';
-  return (
-    openImage(bytes)
-      .resize({ width, height: 2 * width, fit: 'inside', withoutEnlargement: !isVector })
-      // Lossy WebP halves the colour resolution, which blurs the edges of flat artwork.
-      .webp(isVector ? { lossless: true } : { quality: 82 })
-      .toBuffer()
-  );
+  const { resize, webp } = isVector ? CONVERSION_SETTINGS.vector : CONVERSION_SETTINGS.raster;
+  return openImage(bytes)
+    .resize({ width, height: CONVERSION_SETTINGS.maxHeightPerWidth * width, ...resize })
+    .webp(webp)
+    .toBuffer();
 }

@@ -1,9 +1,8 @@
-import type { Database } from '../../db/client.ts';
+import type { Point } from '../../lib/geo.ts';
 import { LANGUAGES, type Language } from '../../lib/languages.ts';
 import type { ContentImage, ItemVersion, RecordVersion } from '../feed/feed-schemas.ts';
 import type { FeedRecord } from '../feed/feed-writer.ts';
 import type { ImageUrls } from '../images/image-service.ts';
-import { loadNearestStationFinder } from '../stops/nearby-stops.ts';
 import { buildItinerary } from './build-itinerary.ts';
 import type { ContentEntry, ItemEntry, ItemFacts, Translation } from './content-types.ts';
 import { createScheduleBuilder } from './opening-schedule.ts';
@@ -45,17 +44,16 @@ function buildVersions(
 }
 
 /** Adds what the app needs offline: positions, stations, opening intervals and image URLs. */
-export async function buildRecords(
-  database: Database,
+export function buildRecords(
   entries: ContentEntry[],
+  findStations: (point: Point) => ItemVersion['nearestStations'],
   urlsByFileName = new Map<string, ImageUrls>(),
-): Promise<FeedRecord[]> {
+): FeedRecord[] {
   const venues = new Map(
     entries
       .filter((entry): entry is ItemEntry => entry.type === 'venue')
       .map((venue) => [venue.id, venue]),
   );
-  const findStations = await loadNearestStationFinder(database);
   const buildSchedule = createScheduleBuilder(new Date());
 
   function buildSharedFields({ id, type, facts: writtenFacts }: ItemEntry): SharedFields {

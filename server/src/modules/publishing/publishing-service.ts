@@ -1,11 +1,16 @@
-import { join } from 'node:path';
-
-import { runTransaction, type Database } from '../../db/client.ts';
+import { runTransaction, type Database, type Transaction } from '../../db/client.ts';
 import { writeRecords, type FeedChanges } from '../feed/feed-writer.ts';
-import { storeImage, type ImageUrls } from '../images/image-service.ts';
+import {
+  deleteUnreferencedImages,
+  lockImages,
+  storeImage,
+  type ImageUrls,
+} from '../images/image-service.ts';
+import { loadNearestStationFinder } from '../stops/nearby-stops.ts';
 import { buildRecords } from './build-records.ts';
 import type { Content } from './content-types.ts';
 import { getHoldBackDate } from './load-content.ts';
+import { listImagePaths } from './read-entries.ts';
 
 export const MASS_REMOVAL_FLAG = 'allow-mass-removal';
 
@@ -17,13 +22,13 @@ type PublishOptions = { origin?: string; allowMassRemoval?: boolean };
 type PublishResult = FeedChanges & { heldBackIds: string[] };
 
 async function storeImages(
-  database: Database,
+  transaction: Transaction,
   { entries, imagesDirectory }: Content,
 ): Promise<Map<string, ImageUrls>> {
   const fileNames = new Set(entries.flatMap(({ facts }) => facts.images.map(({ file }) => file)));
   const urlsByFileName = new Map<string, ImageUrls>();
-  for (const fileName of fileNames) {
-    urlsByFileName.set(fileName, await storeImage(database, join(imagesDirectory, fileName)));
+  for (const [fileName, path] of listImagePaths(imagesDirectory)) {
+    if (fileNames.has(fileName)) urlsByFileName.set(fileName, await storeImage(transaction, path));
   }
   return urlsByFileName;
 }
@@ -47,18 +52,20 @@ export async function publishContent(
 ): Promise<PublishResult> {
   const heldBackIds = new Set(content.entries.filter(getHoldBackDate).map(({ id }) => id));
   const entries = content.entries.filter(({ id }) => !heldBackIds.has(id));
-  // No client knows an image's name before a record refers to it, so the slow conversion can
-  // run before the transaction that locks the feed.
-  const urlsByFileName = await storeImages(database, { ...content, entries });
-  const records = await buildRecords(database, entries, urlsByFileName);
+  const findStations = await loadNearestStationFinder(database);
 
   return runTransaction(database, async (transaction) => {
+    await lockImages(transaction);
+    // The slow conversion precedes writeRecords, whose lock would also block sources:import.
+    const urlsByFileName = await storeImages(transaction, { ...content, entries });
+    const records = buildRecords(entries, findStations, urlsByFileName);
     const changes = await writeRecords(transaction, origin, records, { removeAbsent: true });
     if (changes.conflictingIds.length > 0) {
       const ids = changes.conflictingIds.join(', ');
       throw new Error(`Nothing was published: imported items already use the ids ${ids}.`);
     }
     if (!allowMassRemoval) rejectMassRemoval(changes);
+    await deleteUnreferencedImages(transaction);
     return { ...changes, heldBackIds: [...heldBackIds] };
   });
 }
