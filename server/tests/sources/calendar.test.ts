@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import { describe, expect, it, vi } from 'vitest';
 
 import { useTestImport } from './test-sources.ts';
@@ -90,7 +92,59 @@ it('leaves out a private event', async () => {
   expect(await importStarts([[...CONCERT, 'CLASS:PRIVATE']])).toEqual([]);
 });
 
+it('reads a line that is folded inside a UTF-8 character', async () => {
+  const calendar = createCalendar([CONCERT.with(1, 'SUMMARY:F\xC3\r\n \xBChrung')]);
+
+  const { items } = await runImport([
+    { format: 'ical', homepage: 'https://example.org/', content: Buffer.from(calendar, 'latin1') },
+  ]);
+
+  expect(items[0].title).toBe('Führung');
+});
+
+it('fails on Latin-1 without a charset', async () => {
+  const content = Buffer.from(createCalendar([WEEKLY_TOUR]), 'latin1');
+
+  const { results } = await importCalendar([], { content });
+
+  expect(results[0].error).toContain('expected UTF-8');
+});
+
+it('starts an all-day RDATE at midnight in Berlin in a UTC process', () => {
+  const calendar = createCalendar([
+    ['UID:a', 'DTSTART;VALUE=DATE:20200110', 'RDATE;VALUE=DATE:20200120'],
+  ]);
+  const script = `
+    import { listOccurrences, parseEvent } from './src/modules/sources/calendar-occurrences.ts';
+    const [{ startsAt }] = listOccurrences(parseEvent(${JSON.stringify(calendar)}));
+    process.stdout.write(startsAt.toISOString());`;
+
+  const output = execFileSync(
+    process.execPath,
+    ['--import', 'tsx', '--input-type=module', '--eval', script],
+    { env: { ...process.env, TZ: 'UTC' }, encoding: 'utf8' },
+  );
+
+  expect(output).toBe('2020-01-19T23:00:00.000Z');
+});
+
 describe('series', () => {
+  it.each([
+    ['2027-01-12T11:59:00Z', ['2027-01-12T09:00', '2027-01-19T09:00']],
+    ['2027-01-12T12:00:00Z', ['2027-01-19T09:00']],
+  ])('lists an occurrence without an end for three hours: %s', async (now, expectedStarts) => {
+    vi.setSystemTime(now);
+
+    expect(await importStarts([WEEKLY_TOUR])).toEqual(expectedStarts);
+  });
+
+  it('lists an all-day occurrence until its day ends', async () => {
+    vi.setSystemTime('2027-01-12T22:30:00Z');
+    const series = ['UID:a', 'DTSTART;VALUE=DATE:20270105', 'RRULE:FREQ=WEEKLY;COUNT=2'];
+
+    expect(await importStarts([series])).toEqual(['2027-01-11T23:00']);
+  });
+
   it.each([`DTSTART;${BERLIN}:20270321T100000`, 'DTSTART:20270321T100000'])(
     'stays at 10:00 Berlin time across the clock change with %s',
     async (start) => {

@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
 
-import { DAY_MS, HOUR_MS } from '../../lib/durations.ts';
+import { DAY_MS } from '../../lib/durations.ts';
 import type { ItemEntry } from '../publishing/content-types.ts';
 import { MAX_TEASER_LENGTH } from '../publishing/field-schemas.ts';
-import type { ImportedItem } from './imported-item.ts';
+import { DEFAULT_EVENT_DURATION_MS, type ImportedItem } from './imported-item.ts';
 import { toLiteralMarkdown, toSingleLine } from './plain-text.ts';
 import type { Source } from './source-list.ts';
 
 const NEWS_RETENTION_MS = 90 * DAY_MS;
-const DEFAULT_EVENT_DURATION_MS = 3 * HOUR_MS;
 
 /** Official headlines are often longer than an editor's may be. */
 const MAX_IMPORTED_TITLE_LENGTH = 200;
@@ -20,13 +19,17 @@ export function getExpiryDate({ facts: { publishedAt, startsAt, endsAt } }: Impo
   return new Date((publishedAt?.getTime() ?? 0) + NEWS_RETENTION_MS);
 }
 
+export function getItemId({ identity }: ImportedItem): string {
+  return `import-${createHash('sha256').update(identity).digest('hex').slice(0, 24)}`;
+}
+
 /** An item without a publication date keeps that of its first import, from `publicationDates`. */
 export function buildEntry(
   item: ImportedItem,
   source: Source,
   publicationDates: Map<string, Date>,
 ): ItemEntry {
-  const id = `import-${createHash('sha256').update(item.identity).digest('hex').slice(0, 24)}`;
+  const id = getItemId(item);
   return {
     id,
     type: item.type,

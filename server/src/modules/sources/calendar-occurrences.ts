@@ -2,8 +2,14 @@ import { DateTime } from 'luxon';
 import ical, { type ParameterValue, type VEvent } from 'node-ical';
 
 import { TIME_ZONE } from '../../city.ts';
-import { getEndOfDay } from '../../lib/berlin-time.ts';
+import { getEndOfDay, toBerlinTime } from '../../lib/berlin-time.ts';
 import { DAY_MS } from '../../lib/durations.ts';
+import { setProcessTimeZone } from '../../lib/process-time-zone.ts';
+import { DEFAULT_EVENT_DURATION_MS } from './imported-item.ts';
+
+// node-ical gives an all-day date as midnight in the time zone of the process. That must be
+// Berlin's, for it to match the dates of RDATE and to give the same recurrenceId on every host.
+setProcessTimeZone();
 
 export type Occurrence = {
   /** The start that the series gives this occurrence, even if it was moved. */
@@ -23,6 +29,11 @@ function extractComponents(calendar: string, name: string): string[] {
     .split(`\nBEGIN:${name}`)
     .slice(1)
     .map((rest) => `BEGIN:${name}${rest.split(`\nEND:${name}`)[0]}\nEND:${name}`);
+}
+
+/** Lines are folded by byte count. Joins those that would split a UTF-8 character. */
+export function joinSplitCharacters(bytes: Buffer): Buffer {
+  return Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t](?=[\x80-\xBF])/g, ''), 'latin1');
 }
 
 /**
@@ -76,8 +87,9 @@ function listAdditionalStarts({ rdate = [] }: VEvent): Date[] {
 }
 
 function listSeriesStarts(event: VEvent): Date[] {
-  const from = new Date();
-  const to = new Date(from.getTime() + SERIES_HORIZON_DAYS * DAY_MS);
+  // expandOngoing misses an occurrence without an end, which is still listed after its start.
+  const from = new Date(Date.now() - DEFAULT_EVENT_DURATION_MS);
+  const to = new Date(Date.now() + SERIES_HORIZON_DAYS * DAY_MS);
   const ruleStarts = ical
     .expandRecurringEvent(event, { from, to, expandOngoing: true })
     .map(({ start }) => start);
@@ -98,8 +110,7 @@ function getSpan(event: VEvent, start: Date): Omit<Occurrence, 'recurrenceId'> {
     const endsAt = durationMs > 0 ? new Date(start.getTime() + durationMs) : undefined;
     return { startsAt: new Date(start), endsAt };
   }
-  // node-ical gives an all-day date as midnight in the time zone of the process.
-  const firstDay = DateTime.fromJSDate(start).setZone(TIME_ZONE, { keepLocalTime: true });
+  const firstDay = toBerlinTime(start);
   const dayCount = Math.max(1, Math.round(durationMs / DAY_MS));
   return {
     startsAt: firstDay.toJSDate(),

@@ -1,7 +1,11 @@
+import { HOUR_MS } from '../../lib/durations.ts';
 import type { ItemEntry, ItemFacts } from '../publishing/content-types.ts';
 
 /** A longer field of a source is cut before it is processed. */
 export const MAX_FIELD_LENGTH = 10_000;
+
+/** How long an event without an end stays in the feed. */
+export const DEFAULT_EVENT_DURATION_MS = 3 * HOUR_MS;
 
 /** One entry of a source. All text is plain text, of any length. */
 export type ImportedItem = {
