@@ -1,86 +1,100 @@
 # The sources of `npm run sources:import`. The fields are described in docs/news-sources.md.
-# A name is shown to readers, and identifies the source between runs.
+# A name is shown to readers. An id ties a source to its items: do not change it.
 
-- name: Bezirksamt Mitte
+- id: mitte
+  name: Bezirksamt Mitte
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Mitte
   lang: de
   district: mitte
 
-- name: Bezirksamt Friedrichshain-Kreuzberg
+- id: friedrichshain-kreuzberg
+  name: Bezirksamt Friedrichshain-Kreuzberg
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Friedrichshain-Kreuzberg
   lang: de
   district: friedrichshain-kreuzberg
 
-- name: Bezirksamt Pankow
+- id: pankow
+  name: Bezirksamt Pankow
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Pankow
   lang: de
   district: pankow
 
-- name: Bezirksamt Charlottenburg-Wilmersdorf
+- id: charlottenburg-wilmersdorf
+  name: Bezirksamt Charlottenburg-Wilmersdorf
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Charlottenburg-Wilmersdorf
   lang: de
   district: charlottenburg-wilmersdorf
 
-- name: Bezirksamt Spandau
+- id: spandau
+  name: Bezirksamt Spandau
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Spandau
   lang: de
   district: spandau
 
-- name: Bezirksamt Steglitz-Zehlendorf
+- id: steglitz-zehlendorf
+  name: Bezirksamt Steglitz-Zehlendorf
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Steglitz-Zehlendorf
   lang: de
   district: steglitz-zehlendorf
 
-- name: Bezirksamt Tempelhof-Schöneberg
+- id: tempelhof-schoeneberg
+  name: Bezirksamt Tempelhof-Schöneberg
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Tempelhof-Schöneberg
   lang: de
   district: tempelhof-schoeneberg
 
-- name: Bezirksamt Neukölln
+- id: neukoelln
+  name: Bezirksamt Neukölln
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Neukölln
   lang: de
   district: neukoelln
 
-- name: Bezirksamt Treptow-Köpenick
+- id: treptow-koepenick
+  name: Bezirksamt Treptow-Köpenick
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Treptow-Köpenick
   lang: de
   district: treptow-koepenick
 
-- name: Bezirksamt Marzahn-Hellersdorf
+- id: marzahn-hellersdorf
+  name: Bezirksamt Marzahn-Hellersdorf
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Marzahn-Hellersdorf
   lang: de
   district: marzahn-hellersdorf
 
-- name: Bezirksamt Lichtenberg
+- id: lichtenberg
+  name: Bezirksamt Lichtenberg
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Lichtenberg
   lang: de
   district: lichtenberg
 
-- name: Bezirksamt Reinickendorf
+- id: reinickendorf
+  name: Bezirksamt Reinickendorf
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Bezirksamt Reinickendorf
   lang: de
   district: reinickendorf
 
-- name: Polizei Berlin
+- id: police
+  name: Polizei Berlin
   format: rss
   url: https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Polizei Berlin
   lang: de
   category: public_safety
 
 # The press office and the departments. Update the names when a new Senate renames them.
-- name: Senat von Berlin
+- id: senate
+  name: Senat von Berlin
   format: rss
   url:
     "https://www.berlin.de/presse/pressemitteilungen/index/feed?institutions[]=Presse- und Informationsamt des Landes Berlin\
@@ -97,7 +111,8 @@
   lang: de
 
 # The licence requires this credit.
-- name: Senatsverwaltung für Wirtschaft, Energie und Betriebe (CC BY)
+- id: festivals
+  name: Senatsverwaltung für Wirtschaft, Energie und Betriebe (CC BY)
   format: berlin_festivals
   url: https://www.berlin.de/sen/web/service/maerkte-feste/strassen-volksfeste/index.php/index/all.json?q=
   lang: de

@@ -7,9 +7,14 @@ import { DEFAULT_SOURCES_FILE, resolveOptionalPath } from './path-argument.ts';
 import { runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand(async (database) => {
-  const { positionals } = parseArgs({ allowPositionals: true });
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { 'remove-source': { type: 'string', multiple: true } },
+  });
   const sources = loadSources(resolveOptionalPath(positionals, DEFAULT_SOURCES_FILE));
-  const { expiredCount, results } = await importSources(database, sources);
+  const { results, removedCounts, unlistedSources } = await importSources(database, sources, {
+    removedSourceIds: values['remove-source'],
+  });
 
   for (const result of results) {
     if ('error' in result) {
@@ -17,8 +22,21 @@ await runDatabaseCommand(async (database) => {
       process.exitCode = 1;
     } else {
       console.log(`${result.name}: ${summarizeChanges(result.changes)}`);
+      const conflictingIds = result.changes.conflictingIds.join(', ');
+      if (conflictingIds) {
+        console.log(`${result.name}: skipped, because another source has them: ${conflictingIds}`);
+      }
       for (const warning of result.warnings) console.warn(`${result.name}: ${warning}`);
     }
   }
-  console.log(`${expiredCount} expired item(s) removed.`);
+  for (const { id, names, itemCount } of unlistedSources) {
+    console.warn(
+      `${names.join(', ')}: not in this list, but still has ${itemCount} item(s). ` +
+        `Remove them with --remove-source ${id}, or list the source with "id: ${id}".`,
+    );
+  }
+  const { expired, excluded, unlisted } = removedCounts;
+  console.log(
+    `${expired} expired item(s) removed, ${excluded} excluded, ${unlisted} of unlisted sources.`,
+  );
 });

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { describe, expect, it } from 'vitest';
@@ -5,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { DEFAULT_SOURCES_FILE } from '../../src/cli/path-argument.ts';
 import { loadSources } from '../../src/modules/sources/source-list.ts';
 import { startLoopbackServer } from '../support/loopback-server.ts';
+import { writeFiles } from '../support/test-content.ts';
 import { createRss, createRssItem, useTestImport, writeSourceList } from './test-sources.ts';
 
 const { runImport, runCli } = useTestImport();
@@ -96,10 +98,24 @@ describe('sources.yaml', () => {
     expect(new Set(districts).size).toBe(12);
   });
 
+  it('ships an id for each source', () => {
+    expect(loadSources(DEFAULT_SOURCES_FILE).filter(({ id }) => !id)).toEqual([]);
+  });
+
+  it('reports a name that "#" would truncate', () => {
+    const directory = writeFiles({
+      'sources.yaml': '- name: Kiezblatt #12\n  format: rss\n  url: file:feed.xml',
+    });
+
+    expect(() => loadSources(join(directory, 'sources.yaml'))).toThrow('name: expected quotes');
+  });
+
   it.each([
     ['an unknown format', [{ format: 'csv' }], '1.format: expected a source whose format'],
     ['an unsupported URL', [{ url: 'ftp://example.org/a' }], '1.url: expected an https:'],
     ['a repeated name', [{ name: 'A' }, { name: 'A' }], '2.name: expected a unique name'],
+    ['a repeated id', [{ id: 'a' }, { id: 'a' }], '2.id: expected a unique id'],
+    ['an invalid excluded URL', [{ excludedUrls: ['a'] }], '1.excludedUrls.1: expected a link'],
   ])('reports %s', (_name, sources, expectedMessage) => {
     expect(() => loadSources(writeSourceList(sources))).toThrow(expectedMessage);
   });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { and, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import { runTransaction, type Database, type Transaction } from '../../db/client.ts';
 import { feedClock, feedRecords } from '../../db/schema/feed.ts';
@@ -76,13 +76,14 @@ function hashRecord(record: FeedRecord): string {
 
 /**
  * Writes the new and changed `records` of one origin: the editors, or one imported source.
- * With `removeAbsent`, the origin's other records become tombstones.
+ * With `removeAbsent`, the origin's other records become tombstones; otherwise only those of
+ * `obsoleteIds` do.
  */
 export async function writeRecords(
   transaction: Transaction,
   origin: string,
   records: FeedRecord[],
-  { removeAbsent }: { removeAbsent: boolean },
+  { removeAbsent, obsoleteIds }: { removeAbsent: boolean; obsoleteIds?: Set<string> },
 ): Promise<FeedChanges> {
   const clockMs = await lockClock(transaction);
   const ids = new Set(records.map((record) => record.id));
@@ -95,7 +96,7 @@ export async function writeRecords(
   const ownRows = storedRows.filter((row) => row.origin === origin);
 
   const tombstones = ownRows
-    .filter((row) => removeAbsent && !ids.has(row.id))
+    .filter((row) => !ids.has(row.id) && (removeAbsent || obsoleteIds?.has(row.id)))
     .map((row) => ({ ...row, hash: null }));
   const changes: FeedChanges = {
     addedIds: [],
@@ -119,17 +120,21 @@ export async function writeRecords(
   return changes;
 }
 
-/** Returns how many records were removed. */
-export function removeExpiredRecords(database: Database): Promise<number> {
+/** Turns the records that match `condition` into tombstones, and returns their count. */
+export function removeRecords(database: Database, condition: SQL): Promise<number> {
   return runTransaction(database, async (transaction) => {
     const clockMs = await lockClock(transaction);
     const tombstones = await transaction
       .select(ROW_IDENTITY)
       .from(feedRecords)
-      .where(lte(feedRecords.expiresAt, new Date()));
+      .where(and(isNotNull(feedRecords.hash), condition));
     await writeRows(transaction, tombstones, clockMs);
     return tombstones.length;
   });
+}
+
+export function removeExpiredRecords(database: Database): Promise<number> {
+  return removeRecords(database, lte(feedRecords.expiresAt, new Date()));
 }
 
 export function summarizeChanges({ addedIds, changedIds, removedIds }: FeedChanges): string {

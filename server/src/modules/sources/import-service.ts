@@ -6,33 +6,69 @@ import { normalizeName } from '../../lib/normalize-name.ts';
 import { getPublicationDates } from '../feed/feed-service.ts';
 import { removeExpiredRecords, writeRecords, type FeedChanges } from '../feed/feed-writer.ts';
 import { buildRecords } from '../publishing/build-records.ts';
-import { buildEntry, getExpiryDate } from './build-entry.ts';
-import { downloadSource } from './download-source.ts';
+import { loadNearestStationFinder } from '../stops/nearby-stops.ts';
+import { buildEntry, getExpiryDate, getItemId } from './build-entry.ts';
+import { joinSplitCharacters } from './calendar-occurrences.ts';
+import { decodeDownload, downloadSource, type Download } from './download-source.ts';
 import type { ImportedItem, ParsedSource } from './imported-item.ts';
 import { locateItems } from './locate-items.ts';
 import { parseCalendar } from './parse-calendar.ts';
 import { parseFestivals } from './parse-festivals.ts';
 import { parseNewsFeed } from './parse-news-feed.ts';
-import type { Source } from './source-list.ts';
+import {
+  createExclusionTest,
+  removeExcludedItems,
+  removeUnlistedSources,
+  type ExclusionTest,
+} from './remove-items.ts';
+import {
+  assignSourceIds,
+  findUnlistedSources,
+  getOrigin,
+  listStoredSources,
+  type StoredSource,
+} from './source-ids.ts';
+import type { ListedSource, Source } from './source-list.ts';
 
 type SourceResult = { name: string } & (
   { changes: FeedChanges; warnings: string[] } | { error: string }
 );
 
-type ImportOptions = { timeoutMs?: number; requestIntervalMs?: number };
+type ImportOptions = {
+  timeoutMs?: number;
+  requestIntervalMs?: number;
+  /** Ids of sources that are no longer listed, whose items are to be removed. */
+  removedSourceIds?: string[];
+};
+
+type ImportResult = {
+  results: SourceResult[];
+  removedCounts: { expired: number; excluded: number; unlisted: number };
+  /** Their items stay in the feed, because they may belong to another list. */
+  unlistedSources: StoredSource[];
+};
+
+type ImportRun = {
+  isExcluded: ExclusionTest;
+  /** The content keys of the items that earlier sources of the run have written. */
+  writtenKeys: Set<string>;
+};
 
 const MAX_ITEM_COUNT = 10_000;
 /** berlin.de answers rapid requests with status 429. */
 const DEFAULT_REQUEST_INTERVAL_MS = 2_000;
 
-function parseSource(text: string, source: Source): ParsedSource {
+function parseSource(download: Download, source: Source): ParsedSource {
   switch (source.format) {
     case 'rss':
-      return parseNewsFeed(text, source);
+      return parseNewsFeed(decodeDownload(download), source);
     case 'ical':
-      return parseCalendar(text, source);
+      return parseCalendar(
+        decodeDownload({ ...download, bytes: joinSplitCharacters(download.bytes) }),
+        source,
+      );
     case 'berlin_festivals':
-      return parseFestivals(text, source);
+      return parseFestivals(decodeDownload(download), source);
   }
 }
 
@@ -50,9 +86,10 @@ function getContentKey({
   return `${normalizeName(title)} ${context}`;
 }
 
-/** Keeps the first of equal items. `seenKeys` carries over from earlier sources of the run. */
-function removeDuplicates(items: ImportedItem[], seenKeys: Set<string>): ImportedItem[] {
+/** Keeps the first of equal items, unless an earlier source has written it. */
+function keepFirstOccurrences(items: ImportedItem[], writtenKeys: Set<string>): ImportedItem[] {
   const seenIdentities = new Set<string>();
+  const seenKeys = new Set(writtenKeys);
   return items.filter((item) => {
     const contentKey = getContentKey(item);
     const isDuplicate = seenIdentities.has(item.identity) || seenKeys.has(contentKey);
@@ -65,35 +102,55 @@ function removeDuplicates(items: ImportedItem[], seenKeys: Set<string>): Importe
 async function importSource(
   database: Database,
   source: Source,
-  text: string,
-  seenKeys: Set<string>,
+  download: Download,
+  { isExcluded, writtenKeys }: ImportRun,
 ): Promise<SourceResult> {
-  const origin = `source:${source.name}`;
-  const parsed = parseSource(text, source);
+  const origin = getOrigin(source.id);
+  const parsed = parseSource(download, source);
   const currentItems = parsed.items.filter(isCurrent);
   if (currentItems.length > MAX_ITEM_COUNT) {
     throw new Error(`expected at most ${MAX_ITEM_COUNT} items, found ${currentItems.length}`);
   }
-  const located = await locateItems(database, removeDuplicates(currentItems, seenKeys));
+  const allowedItems = currentItems.filter(({ facts }) => !isExcluded(facts.sourceUrl));
+  const uniqueItems = keepFirstOccurrences(allowedItems, writtenKeys);
+  const located = await locateItems(database, uniqueItems);
   const publicationDates = await getPublicationDates(database, origin);
   const entries = located.items.map((item) => buildEntry(item, source, publicationDates));
-  const records = await buildRecords(database, entries);
+  const records = buildRecords(entries, await loadNearestStationFinder(database));
   // A news feed shows only its latest entries, whereas an event list is complete.
   const removeAbsent = source.format !== 'rss';
+  const keptItems = new Set(uniqueItems);
+  const obsoleteIds = new Set(currentItems.filter((item) => !keptItems.has(item)).map(getItemId));
   const changes = await runTransaction(database, (transaction) =>
-    writeRecords(transaction, origin, records, { removeAbsent }),
+    writeRecords(transaction, origin, records, { removeAbsent, obsoleteIds }),
   );
+  // A conflicting item is left to the source that owns it, which may come later in the list.
+  const conflictingIds = new Set(changes.conflictingIds);
+  for (const item of located.items) {
+    if (!conflictingIds.has(getItemId(item))) writtenKeys.add(getContentKey(item));
+  }
   return { name: source.name, changes, warnings: [...parsed.warnings, ...located.warnings] };
 }
 
 /** Imports each source in its own transaction. One that fails does not stop the others. */
 export async function importSources(
   database: Database,
-  sources: Source[],
-  { timeoutMs, requestIntervalMs = DEFAULT_REQUEST_INTERVAL_MS }: ImportOptions = {},
-): Promise<{ expiredCount: number; results: SourceResult[] }> {
-  const expiredCount = await removeExpiredRecords(database);
-  const seenKeys = new Set<string>();
+  listedSources: ListedSource[],
+  {
+    timeoutMs,
+    requestIntervalMs = DEFAULT_REQUEST_INTERVAL_MS,
+    removedSourceIds = [],
+  }: ImportOptions = {},
+): Promise<ImportResult> {
+  const storedSources = await listStoredSources(database);
+  const sources = assignSourceIds(listedSources, storedSources);
+  const unlistedSources = findUnlistedSources(sources, storedSources);
+  const run = { isExcluded: createExclusionTest(sources), writtenKeys: new Set<string>() };
+  const removedCounts = {
+    unlisted: await removeUnlistedSources(database, removedSourceIds, unlistedSources),
+    excluded: await removeExcludedItems(database, sources, run.isExcluded),
+    expired: await removeExpiredRecords(database),
+  };
   const requestedHosts = new Set<string>();
   const results: SourceResult[] = [];
   for (const source of sources) {
@@ -101,12 +158,16 @@ export async function importSources(
     if (host && requestedHosts.has(host)) await sleep(requestIntervalMs);
     requestedHosts.add(host);
     try {
-      const text = await downloadSource(source.url, timeoutMs);
-      results.push(await importSource(database, source, text, seenKeys));
+      const download = await downloadSource(source.url, timeoutMs);
+      results.push(await importSource(database, source, download, run));
     } catch (error) {
       const message = error instanceof Error ? getDriverError(error).message : String(error);
       results.push({ name: source.name, error: message });
     }
   }
-  return { expiredCount, results };
+  return {
+    results,
+    removedCounts,
+    unlistedSources: unlistedSources.filter(({ id }) => !removedSourceIds.includes(id)),
+  };
 }

@@ -62,7 +62,7 @@ function buildItem(event: VEvent, occurrence: Occurrence, source: CalendarSource
   const description = readDescription(event);
   const venueAddress = [source.venue, source.address].filter(Boolean).join(', ');
   return {
-    identity: `${source.name} ${getComponentKey(event, occurrence.recurrenceId)}`,
+    identity: `${source.id} ${getComponentKey(event, occurrence.recurrenceId)}`,
     type: 'event',
     title: readProperty(event.summary) || source.name,
     teaser: description || (source.venue ?? source.name),

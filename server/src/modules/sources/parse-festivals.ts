@@ -97,7 +97,7 @@ function parseFestival(festival: Festival, source: Source & { homepage?: string 
   ];
   return periods.map(({ firstDay, lastDay }) => ({
     identity: [
-      source.name,
+      source.id,
       festival.id || title,
       (periods.length > 1 || !festival.id) && firstDay.toISODate(),
     ]

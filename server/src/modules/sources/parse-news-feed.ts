@@ -57,7 +57,7 @@ function readText({ value = '', type }: FeedText = {}): string {
   return type === 'text' ? text : convertHtmlToText(text);
 }
 
-function getIdentity(link: URL, guid: string | undefined): string {
+export function getLinkIdentity(link: URL, guid?: string): string {
   const pressReleaseNumber = PRESS_RELEASE_NUMBER.exec(link.pathname)?.[1];
   const query = [...link.searchParams].filter(([name]) => !name.startsWith('utm_'));
   const pathAndQuery = `${link.pathname}?${new URLSearchParams(query)}${link.hash}`;
@@ -78,7 +78,7 @@ function parseEntry(entry: FeedEntry, source: Source): ImportedItem {
     entry.categories.map((name = '') => findDistrictByName(name)).find(Boolean) ??
     findDistrictInTitle(title);
   return {
-    identity: getIdentity(link, entry.guid),
+    identity: getLinkIdentity(link, entry.guid),
     type: 'news',
     title,
     teaser,

@@ -10,6 +10,7 @@ import {
   createChoiceField,
   createListField,
   createTextField,
+  idField,
   latitudeField,
   longitudeField,
   webUrlField,
@@ -19,12 +20,14 @@ import {
   formatProblem,
   parseYamlFields,
   readTextFile,
-  type ReportProblem,
+  type ReportFileProblem,
 } from '../publishing/yaml-fields.ts';
 
 const MAX_SOURCE_COUNT = 200;
+const MAX_EXCLUDED_URL_COUNT = 500;
 
 const commonFields = {
+  id: idField.optional(),
   name: createTextField(120),
   url: createTextField(2000).refine(
     (url) => /^(https?|file):/i.test(url) && URL.canParse(url),
@@ -32,6 +35,7 @@ const commonFields = {
   ),
   lang: createChoiceField(LANGUAGES).default('de'),
   district: createChoiceField(DISTRICTS).optional(),
+  excludedUrls: createListField(webUrlField, MAX_EXCLUDED_URL_COUNT).default([]),
 };
 
 const eventFields = {
@@ -64,27 +68,31 @@ const sourceSchema = z.discriminatedUnion(
 
 const sourceListSchema = createListField(sourceSchema, MAX_SOURCE_COUNT).superRefine(
   (sources, context) => {
-    sources.forEach(({ name }, index) => {
-      if (sources.findIndex((source) => source.name === name) === index) return;
-      const message = `expected a unique name, found "${name}" again`;
-      context.addIssue({ code: 'custom', path: [index, 'name'], message });
-    });
+    for (const field of ['id', 'name'] as const) {
+      const values = sources.map((source) => source[field]);
+      values.forEach((value, index) => {
+        if (value === undefined || values.indexOf(value) === index) return;
+        const message = `expected a unique ${field}, found "${value}" again`;
+        context.addIssue({ code: 'custom', path: [index, field], message });
+      });
+    }
   },
 );
 
-export type Source = z.infer<typeof sourceSchema>;
+export type ListedSource = z.infer<typeof sourceSchema>;
+export type Source = ListedSource & { id: string };
 export type CalendarSource = Extract<Source, { format: 'ical' }>;
 
 /** Reads sources.yaml. A relative file: URL is resolved against its directory. */
-export function loadSources(path: string): Source[] {
+export function loadSources(path: string): ListedSource[] {
   if (!existsSync(path)) throw new Error(`Expected a list of sources at ${path}`);
 
   const messages: string[] = [];
-  const report: ReportProblem = (problem) =>
+  const report: ReportFileProblem = (problem) =>
     messages.push(formatProblem({ file: path, ...problem }));
   const text = readTextFile(path, report);
   const sources = text === undefined ? undefined : parseYamlFields(text, sourceListSchema, report);
-  if (!sources) throw new Error(messages.join('\n'));
+  if (!sources || messages.length > 0) throw new Error(messages.join('\n'));
 
   return sources.map((source) => ({
     ...source,
