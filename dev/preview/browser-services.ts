@@ -21,7 +21,8 @@ const browserLocation: LocationService = {
   getPosition: () =>
     new Promise((resolve, reject) =>
       navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+        ({ coords }) =>
+          resolve({ lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy }),
         reject,
       ),
     ),

@@ -38,7 +38,7 @@ export function usePlannerEnds({ from: chosenFrom, to }: Ends<PlannerEndpoint>):
   const favourites = useFavourites();
   const isLocating = status === 'locating';
 
-  const usesLocation = status !== 'noPermission' && status !== 'outsideCity';
+  const usesLocation = status === 'located' || isLocating || status === 'noSignal';
   const defaultFrom = usesLocation ? CURRENT_LOCATION : favourites?.[0];
   const isDefaultUsable =
     defaultFrom && (!to || getEndpointKey(to) !== getEndpointKey(defaultFrom));

@@ -18,6 +18,9 @@ export function LocateButton({ onPress }: { onPress: () => void }): ReactNode {
     if (status === 'noPermission') void enableLocation();
     if (status === 'noSignal') retryLocation();
     if (status === 'noSignal' || status === 'outsideCity') showToast(t(status));
+    if (status === 'approximate') {
+      showToast(t(status), { label: t('openSettings'), onPress: () => void enableLocation() });
+    }
     onPress();
   }
 

@@ -31,6 +31,7 @@ export function LocationBanner({ title, ...props }: Props): ReactNode {
       onPress: () => void enableLocation(),
     },
     noSignal: { label: tCommon('retry'), onPress: retryLocation },
+    approximate: { label: t('openSettings'), onPress: () => void enableLocation() },
     outsideCity: undefined,
   };
   return (

@@ -10,6 +10,10 @@ export const locationStrings = defineStrings('location', {
     en: 'Your location could not be found. Check that location services are on.',
     de: 'Dein Standort wurde nicht gefunden. Prüfe, ob die Ortung eingeschaltet ist.',
   },
+  approximate: {
+    en: 'Your location is only approximate. Check that precise location is allowed.',
+    de: 'Dein Standort ist nur ungefähr bekannt. Prüfe, ob der genaue Standort erlaubt ist.',
+  },
   outsideCity: { en: 'You are outside Berlin.', de: 'Du bist außerhalb von Berlin.' },
   enable: { en: 'Enable location', de: 'Standort aktivieren' },
   openSettings: { en: 'Open settings', de: 'Einstellungen öffnen' },

@@ -1,16 +1,30 @@
 import { useState } from 'react';
 
-import type { Point } from '@/lib/geo';
+import { useIsInForeground } from '@/lib/connectivity';
+import { getDistanceMeters, type Point } from '@/lib/geo';
 
 import { useLocation } from './use-location';
 
+const MIN_RELOCATION_METERS = 500;
+
 type PinnedPosition = { position: Point | undefined; updatePosition: () => void };
 
-/** The user's first known position, held until `updatePosition`, so that a map does not drift. */
+/**
+ * The user's first known position, so that a map does not drift. It changes on `updatePosition`,
+ * and if the first position after the background is more than MIN_RELOCATION_METERS away.
+ */
 export function usePinnedPosition(): PinnedPosition {
-  const { status, position: currentPosition } = useLocation();
+  const { position: currentPosition } = useLocation();
+  const isInForeground = useIsInForeground();
   const [position, setPosition] = useState(currentPosition);
+  const [isRelocating, setIsRelocating] = useState(false);
+
   if (!position && currentPosition) setPosition(currentPosition);
-  if (position && status === 'locating') setPosition(undefined);
+  if (!isInForeground && !isRelocating) setIsRelocating(true);
+  if (isInForeground && isRelocating && position && currentPosition) {
+    setIsRelocating(false);
+    const hasMoved = getDistanceMeters(position, currentPosition) > MIN_RELOCATION_METERS;
+    if (hasMoved) setPosition(currentPosition);
+  }
   return { position, updatePosition: () => setPosition(currentPosition) };
 }

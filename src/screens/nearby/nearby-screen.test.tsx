@@ -9,6 +9,7 @@ import { ServiceError } from '@/services/service-error';
 import { fakePlaces } from '../../../dev/fakePlaces';
 
 const KREUZBERG = { lat: 52.4995, lng: 13.4222 };
+const SPANDAU = { lat: 52.5348, lng: 13.1975 };
 const HAMBURG = { lat: 53.5511, lng: 9.9937 };
 
 async function renderNearby(options = {}) {
@@ -96,6 +97,36 @@ describe('location', () => {
     await advanceTime(61_000);
 
     expect(getLastQuery().centre).toEqual(KREUZBERG);
+  });
+
+  async function returnFromBackground({ services, setAppState }, getPosition) {
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 120_000);
+    services.location.getPosition.mockImplementation(getPosition);
+    await setAppState('active');
+    await advanceTime(100);
+  }
+
+  it.each([
+    ['while locating', () => new Promise(() => undefined)],
+    ['a few steps away', async () => ({ lat: 52.5, lng: 13.423 })],
+    ['without a signal', () => Promise.reject(new Error('Test failure'))],
+  ])('keeps the search and its card after the background, %s', async (_, getPosition) => {
+    const app = await renderNearby();
+    await pressControl('button', /^Sample restaurant 1/);
+
+    await returnFromBackground(app, getPosition);
+
+    expect(screen.getByRole('heading', { name: 'Sample restaurant 1' })).toBeOnTheScreen();
+    expect(app.getLastQuery().centre).toEqual(KREUZBERG);
+  });
+
+  it('follows a user who has crossed the city in the background', async () => {
+    const app = await renderNearby();
+
+    await returnFromBackground(app, async () => SPANDAU);
+
+    expect(app.getLastQuery().centre).toEqual(SPANDAU);
   });
 
   it('returns to the user from another area', async () => {

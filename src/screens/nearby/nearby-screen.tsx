@@ -43,7 +43,9 @@ export function NearbyScreen({ navigation }: ScreenProps<'Nearby'>): ReactNode {
   const centre = area ?? position ?? CITY_CENTRE;
   const isLocating = status === 'locating' && !area && !position;
   const originKind = position || isLocating ? 'user' : 'city';
-  const centreKind = area ? 'area' : originKind;
+  // A pinned position that can no longer be confirmed is not labelled as the user's.
+  const isPositionLost = position && status !== 'located' && status !== 'locating';
+  const centreKind = area || isPositionLost ? 'area' : originKind;
   const results = useNearbyPlaces({ ...filters, centre }, !isLocating);
   const selectedPlace = results.places?.find((place) => place.placeId === selectedId);
 

@@ -28,6 +28,10 @@ export const nativeLocation: LocationService = {
         // The position is refreshed periodically; Android would show its dialog every time.
         mayShowUserSettingsDialog: false,
       }));
-    return { lat: coords.latitude, lng: coords.longitude };
+    return {
+      lat: coords.latitude,
+      lng: coords.longitude,
+      accuracyMeters: coords.accuracy ?? undefined,
+    };
   },
 };

@@ -45,6 +45,15 @@ it('asks for a new position if the last known one is too old', async () => {
   expect(await nativeServices.location.getPosition()).toEqual({ lat: 52.5, lng: 13.4 });
 });
 
+it('reports the accuracy of a position', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 52.5, longitude: 13.4, accuracy: 2000 },
+  });
+
+  expect((await nativeServices.location.getPosition()).accuracyMeters).toBe(2000);
+});
+
 it("turns NetInfo's third-party reachability probe off", () => {
   const [{ reachabilityShouldRun }] = NetInfo.configure.mock.calls[0];
 
