@@ -31,7 +31,7 @@ const ROW_PROPS = {
 } as const;
 
 /** "17:42 → 17:44 · +2 min · Platform 1 · Busy" */
-function TimeLine({ departure }: { departure: Departure }): ReactNode {
+function DepartureCaption({ departure }: { departure: Departure }): ReactNode {
   const t = useStrings(departureStrings);
   const tLive = useStrings(liveDataStrings);
   const formatDelay = useFormatDelay();
@@ -127,7 +127,7 @@ export function DepartureRow(props: Props): ReactNode {
               </Row>
             )}
           </Row>
-          <TimeLine departure={departure} />
+          <DepartureCaption departure={departure} />
         </Box>
         {departure.replacedProduct && (
           <IconText icon="bus" text={tLine('replacementBus')} color="text" />

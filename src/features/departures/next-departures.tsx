@@ -9,6 +9,7 @@ import { liveDataStrings } from '@/features/live-data/live-data.i18n';
 import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import { useNow } from '@/lib/clock';
+import { joinParts } from '@/lib/format';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { IconText } from '@/ui/icon-text';
@@ -30,6 +31,10 @@ function CompactRow({ departure }: { departure: Departure }): ReactNode {
   const tLive = useStrings(liveDataStrings);
   const formatDelay = useFormatDelay();
   const delay = getDelay(departure.delaySeconds);
+  const caption = joinParts([
+    departure.replacedProduct && tLine('replacementBus'),
+    !departure.when && !departure.cancelled && tLive('scheduled'),
+  ]);
   return (
     <Row
       accessible
@@ -42,7 +47,7 @@ function CompactRow({ departure }: { departure: Departure }): ReactNode {
       <LineBadge line={getVehicleLine(departure)} size="small" />
       <Box flex={1} paddingLeft="xs">
         <DirectionText departure={departure} />
-        {departure.replacedProduct && <Text variant="caption">{tLine('replacementBus')}</Text>}
+        {caption ? <Text variant="caption">{caption}</Text> : null}
       </Box>
       {departure.cancelled ? (
         <Text variant="captionStrong" color="danger">

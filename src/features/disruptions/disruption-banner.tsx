@@ -27,7 +27,7 @@ type Props = { query: LiveQuery<DisruptionList>; onPress: () => void };
 export function DisruptionBanner({ query, onPress }: Props): ReactNode {
   const t = useStrings(disruptionStrings);
   const tLive = useStrings(liveDataStrings);
-  const myLines = useMyLines();
+  const { lines: myLines, isComplete: areMyLinesComplete } = useMyLines();
 
   if (query.status === 'loading') {
     return (
@@ -37,15 +37,22 @@ export function DisruptionBanner({ query, onPress }: Props): ReactNode {
     );
   }
 
-  const disruptions = query.data?.disruptions ?? [];
+  const notices = query.data?.disruptions ?? [];
+  // Works and lift outages always exist somewhere, so only acute notices raise a warning.
+  const disruptions = notices.filter((notice) => notice.kind === 'acute');
   const myCount = filterByLines(disruptions, myLines).length;
-  const affectedLines = groupByLine(disruptions, myLines).mine.map((group) => group.line);
+  const affectedLines = groupByLine(disruptions, myLines).myLineGroups.map((group) => group.line);
 
   function getContent(): { state: keyof typeof APPEARANCES; title: string; subtitle: string } {
     if (!query.data) return { state: 'unknown', title: t('title'), subtitle: tLive('unavailable') };
-    if (disruptions.length === 0)
+    if (notices.length === 0)
       return { state: 'clear', title: t('none'), subtitle: t('acrossNetwork') };
-    const otherSubtitle = t(myLines.length > 0 ? 'noneOnYourLines' : 'acrossNetwork');
+    if (disruptions.length === 0) {
+      const subtitle = t('worksAndLifts', { count: notices.length });
+      return { state: 'clear', title: t('noneAcute'), subtitle };
+    }
+    const areMyLinesKnown = areMyLinesComplete && myLines.length > 0;
+    const otherSubtitle = t(areMyLinesKnown ? 'noneOnYourLines' : 'acrossNetwork');
     return {
       state: 'disrupted',
       title: t('count', { count: disruptions.length }),

@@ -18,7 +18,7 @@ export function filterByLines(disruptions: Disruption[], lines: LineIdentity[]):
 export function groupByLine(
   disruptions: Disruption[],
   myLines: Line[],
-): { mine: LineGroup[]; others: LineGroup[]; withoutLine: Disruption[] } {
+): { myLineGroups: LineGroup[]; otherLineGroups: LineGroup[]; withoutLine: Disruption[] } {
   const groups = uniqueBy(
     disruptions.flatMap((disruption) => disruption.lines),
     getLineKey,
@@ -26,8 +26,8 @@ export function groupByLine(
     .sort(compareLines)
     .map((line) => ({ line, disruptions: filterByLines(disruptions, [line]) }));
   return {
-    mine: groups.filter((group) => includesLine(myLines, group.line)),
-    others: groups.filter((group) => !includesLine(myLines, group.line)),
+    myLineGroups: groups.filter((group) => includesLine(myLines, group.line)),
+    otherLineGroups: groups.filter((group) => !includesLine(myLines, group.line)),
     withoutLine: disruptions.filter((disruption) => disruption.lines.length === 0),
   };
 }

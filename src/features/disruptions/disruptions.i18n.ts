@@ -5,6 +5,15 @@ export const disruptionStrings = defineStrings('disruptions', {
   count_one: { en: '1 disruption', de: '1 Störung' },
   count_other: { en: '{{count}} disruptions', de: '{{count}} Störungen' },
   none: { en: 'No disruptions reported', de: 'Keine Störungen gemeldet' },
+  noneAcute: { en: 'No disruptions right now', de: 'Keine aktuellen Störungen' },
+  worksAndLifts_one: {
+    en: '1 notice on works or lifts',
+    de: '1 Meldung zu Bauarbeiten oder Aufzügen',
+  },
+  worksAndLifts_other: {
+    en: '{{count}} notices on works and lifts',
+    de: '{{count}} Meldungen zu Bauarbeiten und Aufzügen',
+  },
   onYourLines: { en: '{{count}} on your lines', de: '{{count}} auf deinen Linien' },
   noneOnYourLines: { en: 'None on your lines', de: 'Keine auf deinen Linien' },
   acrossNetwork: { en: 'Across the network', de: 'Im ganzen Netz' },

@@ -1,9 +1,6 @@
 import type { PlaceMatch, Stop } from '@/api/types';
-import {
-  useRemoteSearch,
-  useStopSearch,
-  type RemoteList,
-} from '@/features/stations/station-queries';
+import { useRemoteSearch, type RemoteList } from '@/features/live-data/remote-search';
+import { useStopSearch } from '@/features/stations/station-queries';
 import { CITY_CENTRE } from '@/lib/city';
 import { getDistanceMeters } from '@/lib/geo';
 import { normalizeText } from '@/lib/normalize-text';

@@ -6,7 +6,7 @@ import { getOccurrences } from '@/features/events/occurrences';
 import type { FailedQuery } from '@/features/live-data/live-states';
 import { useSavedEntries } from '@/features/saved-places/saved-entries';
 import { useSettings, type MapLayer } from '@/features/settings/settings-store';
-import { useRailNetwork } from '@/features/stations/station-queries';
+import { useRailNetwork } from '@/features/stations/use-rail-network';
 import { useNow } from '@/lib/clock';
 import { uniqueBy } from '@/lib/collections';
 import type { MapLine } from '@/services/map-view';

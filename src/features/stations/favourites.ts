@@ -26,14 +26,10 @@ async function editFavourites(executor: SqlExecutor, edit: Edit): Promise<void> 
   const favourites = edit(await readFavourites(executor));
   await executor.run('DELETE FROM favourite_stations');
   for (const [position, { stopId, name, lat, lng, addedAt }] of favourites.entries()) {
-    await executor.run('INSERT OR IGNORE INTO favourite_stations VALUES (?, ?, ?, ?, ?, ?)', [
-      stopId,
-      name,
-      lat,
-      lng,
-      position,
-      addedAt,
-    ]);
+    await executor.run(
+      'INSERT OR IGNORE INTO favourite_stations (stop_id, name, lat, lng, position, added_at) VALUES (?, ?, ?, ?, ?, ?)',
+      [stopId, name, lat, lng, position, addedAt],
+    );
   }
 }
 
@@ -46,7 +42,7 @@ type FavouriteActions = {
   add: (station: StopLocation) => void;
   remove: (favourite: FavouriteStation, index: number) => void;
   move: (fromIndex: number, toIndex: number) => void;
-  /** Gives a favourite the id and name of the stop that has replaced it. */
+  /** Gives a favourite the id and position of the stop that has replaced it. */
   replace: (station: StopLocation, successor: StopLocation) => void;
 };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { UnavailableState } from '@/features/live-data/live-states';
+import type { RemoteList } from '@/features/live-data/remote-search';
 import { useStrings } from '@/i18n/i18n';
 import { StateView } from '@/ui/state-view';
 
-import type { RemoteList } from './station-queries';
 import { StationRowsSkeleton } from './station-row';
 import { stationStrings } from './stations.i18n';
 

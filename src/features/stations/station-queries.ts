@@ -1,70 +1,24 @@
-import {
-  keepPreviousData,
-  queryOptions,
-  skipToken,
-  useQueries,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 
-import type { Line, NearbyStop, RailNetwork, Stop } from '@/api/types';
-import type { FailedQuery } from '@/features/live-data/live-states';
+import type { Line, NearbyStop, Stop } from '@/api/types';
+import {
+  useRemoteList,
+  useRemoteSearch,
+  type RemoteList,
+} from '@/features/live-data/remote-search';
 import { useLocation } from '@/features/location/use-location';
-import { DAY_MS, HOUR_MS } from '@/lib/berlin-time';
-import { useIsOnline } from '@/lib/connectivity';
-import type { Point } from '@/lib/geo';
-import { useDebouncedValue } from '@/lib/use-debounced-value';
-import { getErrorCode } from '@/services/service-error';
+import { HOUR_MS } from '@/lib/berlin-time';
+import { getDistanceMeters, roundPoint, type Point } from '@/lib/geo';
 import { useServices } from '@/services/services';
 import type { TransportService } from '@/services/transport-service';
 
 import { useFavourites } from './favourites';
 import { isSameStation } from './station';
 
-const SEARCH_DEBOUNCE_MS = 150;
-const MIN_SEARCH_LENGTH = 2;
+export { useRailNetwork } from './use-rail-network';
 
-/** `results` is undefined while loading and after a failure. */
-export type RemoteList<Item> = FailedQuery & { results: Item[] | undefined };
-
-function useRemoteList<Item>({
-  data,
-  error,
-  isFetching,
-  refetch,
-}: UseQueryResult<Item[]>): RemoteList<Item> {
-  const isOnline = useIsOnline();
-  const failure = isOnline ? (getErrorCode(error) ?? 'UNREACHABLE') : 'OFFLINE';
-  return {
-    results: data,
-    failure: error && !data ? failure : undefined,
-    isFetching,
-    refresh: () => refetch(),
-  };
-}
-
-export function isSearchable(query: string): boolean {
-  return query.trim().length >= MIN_SEARCH_LENGTH;
-}
-
-/** Searches while the user types. The previous results stay until the next ones arrive. */
-export function useRemoteSearch<Item>(
-  kind: string,
-  query: string,
-  search: (text: string, signal: AbortSignal) => Promise<Item[]>,
-): RemoteList<Item> {
-  const text = useDebouncedValue(query.trim().replace(/\s+/g, ' '), SEARCH_DEBOUNCE_MS);
-  const searchQuery = useQuery({
-    queryKey: ['search', kind, text],
-    queryFn: ({ signal }) => search(text, signal),
-    enabled: isSearchable(text),
-    networkMode: 'always',
-    staleTime: HOUR_MS,
-    refetchOnReconnect: true,
-    placeholderData: isSearchable(text) ? keepPreviousData : undefined,
-  });
-  return useRemoteList(searchQuery);
-}
+/** After a move up to this distance, the previous stops stay until the next ones arrive. */
+const MAX_PLACEHOLDER_DISTANCE_METERS = 200;
 
 export function useStopSearch(query: string): RemoteList<Stop> {
   const { transport } = useServices();
@@ -73,7 +27,7 @@ export function useStopSearch(query: string): RemoteList<Stop> {
 
 function createNearbyOptions(transport: TransportService, point: Point | undefined) {
   return queryOptions({
-    queryKey: ['nearby-stops', point?.lat, point?.lng],
+    queryKey: ['nearby-stops', point && roundPoint(point)] as const,
     queryFn: point ? ({ signal }) => transport.findNearbyStops(point, signal) : skipToken,
     networkMode: 'always',
     staleTime: HOUR_MS,
@@ -85,32 +39,39 @@ function createNearbyOptions(transport: TransportService, point: Point | undefin
 export function useNearbyStops(): RemoteList<NearbyStop> {
   const { transport } = useServices();
   const { status, origin } = useLocation();
-  const options = createNearbyOptions(transport, status === 'locating' ? undefined : origin);
-  return useRemoteList(useQuery({ ...options, placeholderData: keepPreviousData }));
+  const point = status === 'locating' ? undefined : origin;
+  const nearbyQuery = useQuery({
+    ...createNearbyOptions(transport, point),
+    placeholderData: (previousStops, previousQuery) => {
+      const previousPoint = previousQuery?.queryKey[1];
+      if (!point || !previousPoint) return undefined;
+      const isClose = getDistanceMeters(previousPoint, point) <= MAX_PLACEHOLDER_DISTANCE_METERS;
+      return isClose ? previousStops : undefined;
+    },
+  });
+  return useRemoteList(nearbyQuery);
 }
+
+/** `isComplete` is false while a part of `lines` is loading or has failed to load. */
+type MyLines = { lines: Line[]; isComplete: boolean };
 
 /** The lines at the user's favourite stations and, if the position is known, at nearby ones. */
-export function useMyLines(): Line[] {
+export function useMyLines(): MyLines {
   const { transport } = useServices();
-  const { position } = useLocation();
-  const favourites = useFavourites() ?? [];
-  const nearbyStops = useQuery(createNearbyOptions(transport, position)).data ?? [];
-  const favouriteStops = useQueries({
-    queries: favourites.map((favourite) => createNearbyOptions(transport, favourite)),
-  }).flatMap(({ data = [] }) =>
-    data.filter((stop) => favourites.some((favourite) => isSameStation(favourite, stop))),
+  const { status, position } = useLocation();
+  const favourites = useFavourites();
+  const nearbyStops = useQuery(createNearbyOptions(transport, position)).data;
+  const favouriteQueries = useQueries({
+    queries: (favourites ?? []).map((favourite) => createNearbyOptions(transport, favourite)),
+  });
+  const favouriteStops = favouriteQueries.flatMap(({ data = [] }) =>
+    data.filter((stop) => favourites?.some((favourite) => isSameStation(favourite, stop))),
   );
-  return [...favouriteStops, ...nearbyStops].flatMap((stop) => stop.lines);
-}
 
-/** The U-Bahn and S-Bahn network. It is kept on disk, so that maps show it offline. */
-export function useRailNetwork(): RailNetwork | undefined {
-  const { transport } = useServices();
-  return useQuery({
-    queryKey: ['rail-network'],
-    queryFn: ({ signal }) => transport.getRailNetwork(signal),
-    staleTime: 7 * DAY_MS,
-    gcTime: Infinity,
-    meta: { isPersisted: true },
-  }).data;
+  const hasFavouriteLines = favourites !== undefined && favouriteQueries.every(({ data }) => data);
+  const hasNearbyLines = position ? nearbyStops !== undefined : status !== 'locating';
+  return {
+    lines: [...favouriteStops, ...(nearbyStops ?? [])].flatMap((stop) => stop.lines),
+    isComplete: hasFavouriteLines && hasNearbyLines,
+  };
 }

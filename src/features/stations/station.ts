@@ -19,11 +19,7 @@ export async function findRenumberedStation(
   signal: AbortSignal,
 ): Promise<StopLocation | undefined> {
   const candidates = await transport.searchStops(station.name, signal);
-  return candidates.find(
-    (stop) =>
-      stop.stopId !== station.stopId &&
-      getDistanceMeters(stop, station) <= SAME_STATION_RADIUS_METERS,
-  );
+  return candidates.find((stop) => stop.stopId !== station.stopId && isSameStation(stop, station));
 }
 
 export function toStopLocation({ stopId, name, lat, lng }: StopLocation): StopLocation {

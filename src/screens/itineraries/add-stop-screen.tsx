@@ -14,8 +14,8 @@ import {
 import type { NewStop } from '@/features/itineraries/use-create-stop';
 import { useAddStop, useItinerary } from '@/features/itineraries/use-itineraries';
 import { useEndpointSearch } from '@/features/journeys/use-endpoint-search';
+import { isSearchable } from '@/features/live-data/remote-search';
 import { savedPlacesStrings } from '@/features/saved-places/saved-places.i18n';
-import { isSearchable } from '@/features/stations/station-queries';
 import { commonStrings } from '@/i18n/common.i18n';
 import { useStrings } from '@/i18n/i18n';
 import { CITY_CENTRE } from '@/lib/city';

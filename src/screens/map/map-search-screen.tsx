@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { isSearchable } from '@/features/live-data/remote-search';
 import { MapSearchResults } from '@/features/map/map-search-results';
 import { mapStrings } from '@/features/map/map.i18n';
-import { isSearchable } from '@/features/stations/station-queries';
 import { useStrings } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { Box } from '@/ui/primitives';

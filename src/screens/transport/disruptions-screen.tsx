@@ -34,17 +34,20 @@ export function DisruptionsScreen({ navigation }: ScreenProps<'Disruptions'>): R
   const t = useStrings(disruptionStrings);
   const bottomInset = useBottomInset();
   const query = useDisruptions();
-  const myLines = useMyLines();
+  const { lines: myLines } = useMyLines();
   const refreshControl = usePullToRefresh(query.refresh);
   const [chosenKind, setChosenKind] = useState<Disruption['kind']>();
 
   const filterByKind = (kind: Disruption['kind']): Disruption[] =>
     query.data?.disruptions.filter((disruption) => disruption.kind === kind) ?? [];
   const selectedKind = chosenKind ?? KINDS.find((kind) => filterByKind(kind).length > 0) ?? 'acute';
-  const { mine, others, withoutLine } = groupByLine(filterByKind(selectedKind), myLines);
+  const { myLineGroups, otherLineGroups, withoutLine } = groupByLine(
+    filterByKind(selectedKind),
+    myLines,
+  );
   const entries = [
-    ...createSection(t('yourLines'), mine),
-    ...createSection(t(mine.length > 0 ? 'otherLines' : 'allLines'), others),
+    ...createSection(t('yourLines'), myLineGroups),
+    ...createSection(t(myLineGroups.length > 0 ? 'otherLines' : 'allLines'), otherLineGroups),
     ...createSection(t('withoutLine'), withoutLine),
   ];
   const sourceNote = (

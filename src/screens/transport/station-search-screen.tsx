@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 
 import type { StopLocation } from '@/api/types';
 import { TransportSourceNote } from '@/features/live-data/live-states';
+import { isSearchable } from '@/features/live-data/remote-search';
 import { useFavourites } from '@/features/stations/favourites';
 import { SearchResults } from '@/features/stations/search-results';
 import { toStopLocation } from '@/features/stations/station';
-import { isSearchable, useStopSearch } from '@/features/stations/station-queries';
+import { useStopSearch } from '@/features/stations/station-queries';
 import { StationRow } from '@/features/stations/station-row';
 import { stationStrings } from '@/features/stations/stations.i18n';
 import { useStrings } from '@/i18n/i18n';

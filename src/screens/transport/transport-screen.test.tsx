@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from 'testing/render-app';
+import { advanceTime, NOW, renderApp } from 'testing/render-app';
 import { createConnection } from 'testing/sqlite';
 
 import { openLocalDatabase } from '@/database/local-database';
@@ -14,20 +14,20 @@ import {
 } from '../../../dev/fakeTransport';
 
 const IN_KREUZBERG = { lat: 52.4995, lng: 13.4222 };
+const APPROXIMATE_POSITION = { ...IN_KREUZBERG, accuracyMeters: 2000 };
 
 const findButton = (name) => screen.findByRole('button', { name });
+const neverResolve = () => new Promise(() => undefined);
+const rejectWith = (code) => () => Promise.reject(new ServiceError(code, 'Test failure'));
 
 async function createConnectionWithFavourites(stations) {
   const connection = await createConnection();
   const database = await openLocalDatabase(connection, MIGRATIONS);
   for (const [position, { stopId, name, lat, lng }] of stations.entries()) {
-    await database.run("INSERT INTO favourite_stations VALUES (?, ?, ?, ?, ?, '')", [
-      stopId,
-      name,
-      lat,
-      lng,
-      position,
-    ]);
+    await database.run(
+      "INSERT INTO favourite_stations (stop_id, name, lat, lng, position, added_at) VALUES (?, ?, ?, ?, ?, '')",
+      [stopId, name, lat, lng, position],
+    );
   }
   return connection;
 }
@@ -98,12 +98,77 @@ describe('nearby stations', () => {
   it('falls back to the city centre when no position arrives', async () => {
     await renderApp('Transport', {
       position: IN_KREUZBERG,
-      location: { getPosition: () => new Promise(() => undefined) },
+      location: { getPosition: neverResolve },
     });
 
     await advanceTime(11_000);
 
     expect(await screen.findByText('Showing the city centre')).toBeOnTheScreen();
+  });
+
+  it('leads to the system settings if the position is approximate', async () => {
+    const { services } = await renderApp('Transport', { position: APPROXIMATE_POSITION });
+    await screen.findByText(/^Your location is only approximate/);
+
+    fireEvent.press(await findButton('Open settings'));
+
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('shows no walking time from an approximate position', async () => {
+    await renderApp('Transport', { position: APPROXIMATE_POSITION });
+
+    await screen.findAllByRole('button', { name: /^All departures/ });
+
+    expect(screen.queryAllByRole('button', { name: /walk$/ })).toHaveLength(0);
+  });
+
+  it.each([
+    ['the new position', ({ location }) => location.getPosition],
+    ['the stops at the new position', ({ transport }) => transport.findNearbyStops],
+  ])('hides the previous stops while waiting for %s', async (_description, getPendingMethod) => {
+    const { services, setAppState } = await renderApp('Transport', { position: IN_KREUZBERG });
+    await findButton(/^All departures at Kottbusser Tor/);
+    await setAppState('background');
+    jest.setSystemTime(NOW + 3_600_000);
+    services.location.getPosition.mockResolvedValue(HAUPTBAHNHOF);
+    getPendingMethod(services).mockImplementation(neverResolve);
+
+    await setAppState('active');
+    await advanceTime(100);
+
+    expect(screen.queryAllByRole('button', { name: /^All departures/ })).toHaveLength(0);
+  });
+
+  it('keeps the stops while loading those of a position a few steps away', async () => {
+    const { services } = await renderApp('Transport', { position: IN_KREUZBERG });
+    await findButton(/^All departures at Kottbusser Tor/);
+    services.location.getPosition.mockResolvedValue({ lat: 52.4998, lng: 13.4222 });
+    services.transport.findNearbyStops.mockImplementation(neverResolve);
+
+    await advanceTime(61_000);
+
+    expect(await findButton(/^All departures at Kottbusser Tor/)).toBeOnTheScreen();
+  });
+
+  it('labels only the departure without a live time as scheduled', async () => {
+    const getBoard = async (stopId) => {
+      const board = await fakeTransport.getBoard(stopId, {});
+      const departures = board.departures.filter(({ lineName }) => /^(100|U8)$/.test(lineName));
+      return { ...board, departures };
+    };
+    await renderApp('Transport', {
+      transport: { getBoard, findNearbyStops: async () => [KOTTBUSSER_TOR] },
+    });
+
+    expect(await screen.findByLabelText(/^100 to /)).toHaveTextContent(/Scheduled/);
+    expect(screen.getByLabelText(/^U8 to /)).not.toHaveTextContent(/Scheduled/);
+  });
+
+  it('names the source of the departures when the disruptions request fails', async () => {
+    await renderApp('Transport', { transport: { getDisruptions: rejectWith('UPSTREAM_ERROR') } });
+
+    expect(await screen.findByText(/^Data: Sample timetable/)).toBeOnTheScreen();
   });
 });
 
@@ -162,13 +227,68 @@ describe('favourites', () => {
     await screen.findByLabelText(/^S5 to Westkreuz/);
     expect(await readFavouriteIds(connection)).toEqual([HAUPTBAHNHOF.stopId]);
   });
+
+  it('never replaces a favourite with a neighbouring stop of another name', async () => {
+    const connection = await createConnectionWithFavourites([HAUPTBAHNHOF]);
+    const neighbour = { ...HAUPTBAHNHOF, stopId: '900000002', name: 'Hauptbahnhof/Europaplatz' };
+    const getBoard = (stopId, context) =>
+      stopId === neighbour.stopId
+        ? fakeTransport.getBoard(stopId, context)
+        : rejectWith('STOP_NOT_FOUND')();
+
+    await renderApp('Transport', {
+      connection,
+      transport: {
+        getBoard,
+        searchStops: async () => [neighbour],
+        findNearbyStops: async () => [],
+      },
+    });
+
+    await screen.findByText('This stop no longer exists');
+    expect(await readFavouriteIds(connection)).toEqual([HAUPTBAHNHOF.stopId]);
+  });
 });
 
 describe('disruptions', () => {
-  it('counts each notice once, and those on the lines nearby', async () => {
+  it('counts each acute notice once, and those on the lines nearby', async () => {
+    await renderApp('Transport', { position: ALEXANDERPLATZ });
+
+    expect(await findButton('1 disruption, 1 on your lines')).toBeOnTheScreen();
+  });
+
+  it("does not count a lift outage as a disruption on the user's lines", async () => {
     await renderApp('Transport', { position: IN_KREUZBERG });
 
-    expect(await findButton('3 disruptions, 1 on your lines')).toBeOnTheScreen();
+    expect(await findButton('1 disruption, None on your lines')).toBeOnTheScreen();
+  });
+
+  it('leads to works and lifts while nothing is acute', async () => {
+    const getDisruptions = async () => {
+      const list = await fakeTransport.getDisruptions();
+      return { ...list, disruptions: list.disruptions.filter(({ kind }) => kind !== 'acute') };
+    };
+    await renderApp('Transport', { transport: { getDisruptions } });
+
+    fireEvent.press(await findButton('No disruptions right now, 2 notices on works and lifts'));
+
+    expect(await screen.findByText('Sample: track works')).toBeOnTheScreen();
+  });
+
+  it("claims nothing about the user's lines while those of a favourite are unknown", async () => {
+    const findNearbyStops = (point) =>
+      point.lat === HAUPTBAHNHOF.lat
+        ? rejectWith('TIMEOUT')()
+        : fakeTransport.findNearbyStops(point);
+    await renderApp('Transport', {
+      position: IN_KREUZBERG,
+      connection: await createConnectionWithFavourites([HAUPTBAHNHOF]),
+      transport: { findNearbyStops },
+    });
+
+    await findButton(/^All departures at Kottbusser Tor/);
+
+    expect(await findButton(/, Across the network$/)).toBeOnTheScreen();
   });
 
   it('lists a notice under each of its lines, with its validity', async () => {

@@ -6,6 +6,7 @@ import { useDisruptions } from '@/features/disruptions/use-disruptions';
 import { plannerStrings } from '@/features/journeys/planner.i18n';
 import { ShortcutButtons } from '@/features/journeys/shortcut-buttons';
 import { TransportSourceNote } from '@/features/live-data/live-states';
+import { useSourceName } from '@/features/live-data/use-source-name';
 import { stationStrings } from '@/features/stations/stations.i18n';
 import { useStrings } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,6 +22,7 @@ export function TransportScreen({ navigation }: ScreenProps<'Transport'>): React
   const tStation = useStrings(stationStrings);
   const tPlanner = useStrings(plannerStrings);
   const disruptions = useDisruptions();
+  const sourceName = useSourceName();
 
   return (
     <Box flex={1}>
@@ -49,7 +51,7 @@ export function TransportScreen({ navigation }: ScreenProps<'Transport'>): React
             />
           </Box>
         }
-        footer={<TransportSourceNote sourceName={disruptions.data?.sourceName} />}
+        footer={<TransportSourceNote sourceName={sourceName} />}
         onOpenStation={(station) => navigation.push('StationBoard', { station })}
         onEditFavourites={() => navigation.push('EditFavourites')}
       />
