@@ -44,10 +44,18 @@ export function EndpointSuggestions({ isForPlanner, onSelect }: Props): ReactNod
   const positionName = nearestStop
     ? tJourney('near', { stop: nearestStop.name })
     : `${position?.lat}, ${position?.lng}`;
-  const here = isForPlanner ? CURRENT_LOCATION : position && { ...position, name: positionName };
+  const positionEndpoint = isForPlanner
+    ? CURRENT_LOCATION
+    : position && { ...position, name: positionName };
   const suggestions: Suggestion[] = [
-    ...(here
-      ? [{ icon: 'crosshairs-gps', title: tJourney('currentLocation'), endpoint: here } as const]
+    ...(positionEndpoint
+      ? [
+          {
+            icon: 'crosshairs-gps',
+            title: tJourney('currentLocation'),
+            endpoint: positionEndpoint,
+          } as const,
+        ]
       : []),
     ...SHORTCUT_KINDS.flatMap((kind) => {
       const endpoint = shortcuts[kind];

@@ -15,6 +15,7 @@ export type JourneyPlan = {
   products: Product[];
   stepFree: boolean;
   journey: Journey;
+  sourceName: string;
 };
 
 export function getEndpointKey(endpoint: PlannerEndpoint): string {

@@ -11,6 +11,7 @@ import type { LiveJourney } from './journey-queries';
 import { findProblems, type JourneyProblem } from './journey-rules';
 import { formatProblem } from './journey-text';
 import { journeyStrings } from './journeys.i18n';
+import { PROBLEM_STYLES } from './problem-styles';
 
 type StatusProps = {
   /** Undefined for a journey in the past. */
@@ -49,8 +50,7 @@ export function JourneyProblems({ journey, onFindAlternatives }: ProblemsProps):
   return findProblems(journey).map((problem, index) => (
     <Banner
       key={index}
-      tone={problem.kind === 'tight' ? 'warning' : 'danger'}
-      icon={problem.kind === 'tight' ? 'run-fast' : 'alert-circle-outline'}
+      {...PROBLEM_STYLES[problem.kind]}
       title={formatProblem(problem, t)}
       action={{ label: t('findAlternatives'), onPress: () => onFindAlternatives(problem) }}
     />

@@ -33,8 +33,8 @@ function getCaptionSide(station: Point, routePoints: Point[]): 'above' | 'below'
   const hasCloseEnd = (point: Point): boolean =>
     isClose(point) && getDistanceMeters(point, station) > MIN_CAPTION_GAP_METERS;
   const closeEnds = [...routePoints.slice(0, 1), ...routePoints.slice(-1)].filter(hasCloseEnd);
-  const obstacles = closeEnds.length > 0 ? closeEnds : routePoints.filter(isClose);
-  const latOffset = obstacles.reduce((sum, point) => sum + point.lat - station.lat, 0);
+  const pointsToAvoid = closeEnds.length > 0 ? closeEnds : routePoints.filter(isClose);
+  const latOffset = pointsToAvoid.reduce((sum, point) => sum + point.lat - station.lat, 0);
   return latOffset > 0 ? 'below' : 'above';
 }
 

@@ -13,10 +13,11 @@ import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Touchable } from '@/ui/touchable';
 
 import { JourneyCaption, JourneyTimes, useDepartureNote, useLaterDayLabel } from './journey-parts';
-import { findProblems, getRides } from './journey-rules';
+import { findProblems, getRides, isScheduledOnly } from './journey-rules';
 import { formatChanges, formatProblem } from './journey-text';
 import { journeyStrings } from './journeys.i18n';
 import { LegBar } from './leg-bar';
+import { PROBLEM_STYLES } from './problem-styles';
 
 export function JourneyOption({
   journey,
@@ -36,16 +37,18 @@ export function JourneyOption({
   const minutes = getMinutesBetween(journey.departure, journey.arrival);
   const problems = findProblems(journey);
   const delays = rides.flatMap((ride) => {
-    const delay = getDelay(ride.delaySeconds);
+    const delay = ride.cancelled ? undefined : getDelay(ride.delaySeconds);
     return delay ? [{ text: `${ride.lineName} ${formatDelay(delay)}`, color: delay.color }] : [];
   });
   const firstStop =
     journey.legs[0]?.walking && rides[0] && t('fromStop', { stop: rides[0].origin });
   const hasReplacementBus = rides.some((ride) => ride.replacedProduct);
+  const scheduledLines = rides.filter(isScheduledOnly).map((ride) => ride.lineName);
   const captionParts = [
     formatChanges(journey, t),
     delays.length === 0 && firstStop,
     hasReplacementBus && tLine('replacementBus'),
+    scheduledLines.length > 0 && t('scheduledLines', { lines: joinParts(scheduledLines, ', ') }),
   ];
   const spokenParts = [
     formatClockRange(journey.departure, journey.arrival),
@@ -79,8 +82,8 @@ export function JourneyOption({
       {problems.map((problem, index) => (
         <IconText
           key={index}
-          icon={problem.kind === 'tight' ? 'run-fast' : 'alert-circle-outline'}
-          color={problem.kind === 'tight' ? 'warning' : 'danger'}
+          icon={PROBLEM_STYLES[problem.kind].icon}
+          color={PROBLEM_STYLES[problem.kind].tone}
           text={formatProblem(problem, t)}
         />
       ))}

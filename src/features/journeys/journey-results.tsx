@@ -83,7 +83,7 @@ type Props = {
   /** Change the component's `key` with it, so that a new search starts at its first page. */
   search: JourneySearch;
   route: SearchedRoute;
-  onOpenJourney: (plan: JourneyPlan, source: { sourceName: string; receivedAt: number }) => void;
+  onOpenJourney: (plan: JourneyPlan, receivedAt: number) => void;
 };
 
 export function JourneyResults({ search, route: { from, to }, onOpenJourney }: Props): ReactNode {
@@ -128,8 +128,8 @@ export function JourneyResults({ search, route: { from, to }, onOpenJourney }: P
             journey={journey}
             onPress={() =>
               onOpenJourney(
-                { from, to, products, stepFree, journey },
-                { sourceName, receivedAt: results.receivedAt },
+                { from, to, products, stepFree, journey, sourceName },
+                results.receivedAt,
               )
             }
           />

@@ -55,15 +55,23 @@ export function findProblems(journey: Journey): JourneyProblem[] {
   });
 }
 
-/** Drops live times and remarks. A known cancellation stays, since it is never hidden. */
-export function toPlannedJourney(journey: Journey): Journey {
-  const legs = journey.legs.map(({ delaySeconds, arrivalDelaySeconds, stopovers, ...leg }) => ({
+/** True for a ride that is due to run and has no live time. */
+export function isScheduledOnly(ride: Leg): boolean {
+  return !ride.cancelled && ride.delaySeconds === undefined;
+}
+
+export function toPlannedLeg({ delaySeconds, arrivalDelaySeconds, stopovers, ...leg }: Leg): Leg {
+  return {
     ...leg,
     departure: leg.plannedDeparture,
     arrival: leg.plannedArrival,
     stopovers: stopovers.map(({ when, delaySeconds, ...stopover }) => stopover),
-    remarks: [],
-  }));
+  };
+}
+
+/** Drops live times and remarks. A known cancellation stays, since it is never hidden. */
+export function toPlannedJourney(journey: Journey): Journey {
+  const legs = journey.legs.map((leg) => ({ ...toPlannedLeg(leg), remarks: [] }));
   return {
     ...journey,
     legs,

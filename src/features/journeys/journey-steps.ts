@@ -1,6 +1,7 @@
 import type { Leg, Product } from '@/api/types';
 
 import type { JourneyPlan } from './endpoint';
+import { toPlannedLeg } from './journey-rules';
 
 /** A point of the timeline, and what follows it: a leg, a change without a walk, or nothing. */
 export type JourneyStep = {
@@ -16,7 +17,8 @@ export type JourneyStep = {
 };
 
 /** A walk shares its points with the rides before and after it. */
-export function getJourneySteps({ from, to, journey: { legs } }: JourneyPlan): JourneyStep[] {
+export function getJourneySteps({ from, to, journey }: JourneyPlan): JourneyStep[] {
+  const legs = journey.legs.map((leg) => (leg.cancelled ? toPlannedLeg(leg) : leg));
   return legs.flatMap((leg, index) => {
     const [previousLeg, nextLeg] = [legs[index - 1], legs[index + 1]];
     const { cancelled, product } = leg;

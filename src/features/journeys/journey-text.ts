@@ -61,7 +61,7 @@ export function useFormatLeg(): (leg: Leg) => string {
   };
 }
 
-export function useFormatShareText(): (plan: JourneyPlan) => string {
+export function useFormatJourneyShareText(): (plan: JourneyPlan) => string {
   const t = useStrings(journeyStrings);
   const tLive = useStrings(liveDataStrings);
   const language = useLanguage();

@@ -16,6 +16,7 @@ export const journeyStrings = defineStrings('journeys', {
   departed: { en: 'Departed', de: 'Abgefahren' },
   laterDay_one: { en: '+1 day', de: '+1 Tag' },
   laterDay_other: { en: '+{{count}} days', de: '+{{count}} Tage' },
+  scheduledLines: { en: '{{lines}} scheduled', de: '{{lines}} laut Plan' },
   stepFree: { en: 'Step-free', de: 'Barrierefrei' },
   walk: { en: 'Walk {{duration}}', de: '{{duration}} zu Fuß' },
   change: { en: 'Change', de: 'Umstieg' },

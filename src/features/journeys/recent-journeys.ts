@@ -34,12 +34,10 @@ export function insertRecentJourney(
   { id, plan, savedAt }: RecentJourney,
 ): Promise<void> {
   return database.transaction(async (executor) => {
-    await executor.run('INSERT OR REPLACE INTO recent_journeys VALUES (?, ?, ?, ?)', [
-      id,
-      getPlanKey(plan),
-      JSON.stringify(plan),
-      savedAt,
-    ]);
+    await executor.run(
+      'INSERT OR REPLACE INTO recent_journeys (id, plan_key, plan_json, saved_at) VALUES (?, ?, ?, ?)',
+      [id, getPlanKey(plan), JSON.stringify(plan), savedAt],
+    );
     await executor.run(
       `DELETE FROM recent_journeys WHERE id NOT IN (SELECT id FROM recent_journeys ${NEWEST_FIRST} LIMIT ?)`,
       [MAX_RECENT_JOURNEYS],

@@ -29,10 +29,10 @@ export function useRecentSearches(): SearchedRoute[] {
 export function useRecordSearch(): (route: SearchedRoute) => void {
   return useLocalMutation(RECENT_SEARCHES_KEY, (database, route: SearchedRoute) =>
     database.transaction(async (executor) => {
-      await executor.run('INSERT OR REPLACE INTO recent_searches VALUES (?, ?)', [
-        getRouteKey(route),
-        JSON.stringify(route),
-      ]);
+      await executor.run(
+        'INSERT OR REPLACE INTO recent_searches (route_key, route_json) VALUES (?, ?)',
+        [getRouteKey(route), JSON.stringify(route)],
+      );
       await executor.run(
         'DELETE FROM recent_searches WHERE rowid NOT IN (SELECT rowid FROM recent_searches ORDER BY rowid DESC LIMIT ?)',
         [MAX_RECENT_SEARCHES],

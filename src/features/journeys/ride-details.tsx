@@ -15,6 +15,7 @@ import { Icon } from '@/ui/icon';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Touchable } from '@/ui/touchable';
 
+import { isScheduledOnly } from './journey-rules';
 import { useFormatLeg } from './journey-text';
 import { journeyStrings } from './journeys.i18n';
 
@@ -23,12 +24,13 @@ const MIN_DIRECTION_WIDTH = 130;
 
 function StopoverLine({ stopover }: { stopover: Stopover }): ReactNode {
   const tLive = useStrings(liveDataStrings);
+  const delay = stopover.cancelled ? undefined : getDelay(stopover.delaySeconds);
   const textDecorationLine = stopover.cancelled ? 'line-through' : 'none';
   return (
     <Row accessible gap="s" alignItems="flex-start">
       <Text
         variant="caption"
-        color={getDelay(stopover.delaySeconds)?.color ?? 'textMuted'}
+        color={delay?.color ?? 'textMuted'}
         textDecorationLine={textDecorationLine}
       >
         {formatClock(stopover.when ?? stopover.plannedWhen)}
@@ -50,6 +52,7 @@ type Props = { leg: Leg; line: LineIdentity; onFocus: () => void; onOpenLine: ()
 export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNode {
   const t = useStrings(journeyStrings);
   const tLine = useStrings(lineStrings);
+  const tLive = useStrings(liveDataStrings);
   const language = useLanguage();
   const formatLeg = useFormatLeg();
   const formatDirection = useFormatDirection();
@@ -57,6 +60,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
 
   const stopCount = t('stops', { count: leg.stopovers.length + 1 });
   const duration = formatDuration(getMinutesBetween(leg.departure, leg.arrival), language);
+  const scheduledLabel = isScheduledOnly(leg) && tLive('scheduled');
   const hasStopovers = leg.stopovers.length > 0;
   return (
     <Box paddingBottom="m" gap="xs">
@@ -69,7 +73,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
           <LineBadge line={line} />
         </Touchable>
         <Touchable
-          label={t('showLeg', { leg: formatLeg(leg) })}
+          label={t('showLeg', { leg: joinParts([formatLeg(leg), scheduledLabel], ', ') })}
           flexGrow={1}
           flexBasis={MIN_DIRECTION_WIDTH}
           justifyContent="center"
@@ -83,7 +87,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
             {formatDirection(leg) || leg.destination}
           </Text>
           <Text variant="caption">
-            {joinParts([leg.replacedProduct && tLine('replacementBus'), duration])}
+            {joinParts([leg.replacedProduct && tLine('replacementBus'), duration, scheduledLabel])}
           </Text>
         </Touchable>
         {hasStopovers && (

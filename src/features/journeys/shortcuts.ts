@@ -29,7 +29,7 @@ type ShortcutChange = { kind: ShortcutKind; endpoint: Endpoint | undefined };
 export function useSetShortcut(): UseMutationResult<void, Error, ShortcutChange> {
   return useLocalMutation(SHORTCUTS_KEY, (database, { kind, endpoint }: ShortcutChange) =>
     endpoint
-      ? database.run('INSERT OR REPLACE INTO shortcuts VALUES (?, ?)', [
+      ? database.run('INSERT OR REPLACE INTO shortcuts (kind, endpoint_json) VALUES (?, ?)', [
           kind,
           JSON.stringify(toEndpoint(endpoint)),
         ])

@@ -2,7 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import { commonStrings } from '@/i18n/common.i18n';
 import { useLanguage, useStrings } from '@/i18n/i18n';
-import { formatClock, fromBerlinTime, getBerlinDay, isPhoneOnBerlinTime } from '@/lib/berlin-time';
+import {
+  formatClock,
+  fromBerlinTime,
+  getBerlinDay,
+  HOUR_MS,
+  isPhoneOnBerlinTime,
+} from '@/lib/berlin-time';
 import { useNow } from '@/lib/clock';
 import { formatDateTime } from '@/lib/format';
 import { Button } from '@/ui/button';
@@ -21,14 +27,22 @@ export type JourneyTime = { mode: (typeof MODES)[number]; instant: number };
 /** An undefined time means "leave now". */
 type Props = { time: JourneyTime | undefined; onChange: (time: JourneyTime | undefined) => void };
 
+/** In the hour that repeats in October, skips an occurrence that lies before `reference`. */
+function resolveInstant(day: string, clockTime: string, reference: number): number {
+  const instant = fromBerlinTime(day, clockTime);
+  const isRepeated = formatClock(instant + HOUR_MS) === clockTime;
+  return isRepeated && instant < reference ? instant + HOUR_MS : instant;
+}
+
 function TimeForm({ time, onChange }: Props): ReactNode {
   const t = useStrings(plannerStrings);
   const tCommon = useStrings(commonStrings);
   const now = useNow();
   const [mode, setMode] = useState(time?.mode ?? 'departAt');
-  const [day, setDay] = useState(getBerlinDay(time?.instant ?? now));
-  const [clockTime, setClockTime] = useState(formatClock(time?.instant ?? now));
-  const instant = fromBerlinTime(day, clockTime);
+  const [initialInstant] = useState(time?.instant ?? now);
+  const [day, setDay] = useState(getBerlinDay(initialInstant));
+  const [clockTime, setClockTime] = useState(formatClock(initialInstant));
+  const instant = resolveInstant(day, clockTime, initialInstant);
 
   return (
     <Box paddingHorizontal="l" gap="xs">

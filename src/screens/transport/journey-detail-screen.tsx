@@ -12,10 +12,9 @@ import {
 } from '@/features/journeys/endpoint';
 import { JourneyProblems, JourneyStatus } from '@/features/journeys/journey-alerts';
 import { JourneyMap } from '@/features/journeys/journey-map';
-import { useLiveJourney } from '@/features/journeys/journey-queries';
-import { toPlannedJourney } from '@/features/journeys/journey-rules';
+import { useLivePlan } from '@/features/journeys/journey-queries';
 import { JourneySummary } from '@/features/journeys/journey-summary';
-import { useFormatShareText } from '@/features/journeys/journey-text';
+import { useFormatJourneyShareText } from '@/features/journeys/journey-text';
 import { JourneyTimeline } from '@/features/journeys/journey-timeline';
 import { journeyStrings } from '@/features/journeys/journeys.i18n';
 import { SaveJourneyButton } from '@/features/journeys/save-journey-button';
@@ -43,22 +42,17 @@ export function JourneyDetailScreen({
   navigation,
   route,
 }: ScreenProps<'JourneyDetail'>): ReactNode {
-  const { plan: openedPlan, source } = route.params;
+  const { plan: openedPlan, receivedAt } = route.params;
   const t = useStrings(journeyStrings);
   const tCommon = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_FRACTION);
   const share = useShare();
-  const formatShareText = useFormatShareText();
+  const formatShareText = useFormatJourneyShareText();
   const sheetRef = useRef<BottomSheet>(null);
   const [camera, setCamera] = useState<{ leg?: Leg; revision: number }>({ revision: 0 });
 
-  const live = useLiveJourney(openedPlan, source);
-  const liveJourney = live?.data?.journey;
-  // Without live data, the last answer still holds the cancellations and platforms known so far.
-  const [lastJourney, setLastJourney] = useState(openedPlan.journey);
-  if (liveJourney && liveJourney !== lastJourney) setLastJourney(liveJourney);
-  const plan = { ...openedPlan, journey: liveJourney ?? toPlannedJourney(lastJourney) };
+  const { plan, query } = useLivePlan(openedPlan, receivedAt);
   const headerBottom = insets.top + FLOATING_HEADER_HEIGHT;
 
   function focusLeg(leg: Leg | undefined): void {
@@ -118,8 +112,8 @@ export function JourneyDetailScreen({
           <Box paddingHorizontal="l" gap="m">
             <JourneySummary plan={plan} />
             <JourneyStatus
-              query={live}
-              isSavedPlan={!source}
+              query={query}
+              isSavedPlan={receivedAt === undefined}
               onSearchAgain={() => searchFrom(plan.from)}
             />
             <JourneyProblems
@@ -130,7 +124,7 @@ export function JourneyDetailScreen({
               <JourneyTimeline plan={plan} onFocusLeg={focusLeg} onOpenLine={openLine} />
             </Box>
           </Box>
-          <TransportSourceNote sourceName={live?.data?.sourceName ?? source?.sourceName} />
+          <TransportSourceNote sourceName={plan.sourceName} />
         </BottomSheetScrollView>
       </MapSheet>
     </Box>

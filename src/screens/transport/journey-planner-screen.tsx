@@ -90,7 +90,7 @@ export function JourneyPlannerScreen({
         key={JSON.stringify(search)}
         search={search}
         route={{ from, to }}
-        onOpenJourney={(plan, source) => navigation.push('JourneyDetail', { plan, source })}
+        onOpenJourney={(plan, receivedAt) => navigation.push('JourneyDetail', { plan, receivedAt })}
       />
     );
   }

@@ -8,6 +8,7 @@ import { ServiceError } from '@/services/service-error';
 import {
   ALEXANDERPLATZ,
   createJourney,
+  fakeTransport,
   HAUPTBAHNHOF,
   KOTTBUSSER_TOR,
 } from '../../../dev/fakeTransport';
@@ -42,6 +43,15 @@ function createLateJourney(minutes) {
   ride.arrival = new Date(Date.parse(ride.plannedArrival) + minutes * 60_000).toISOString();
   ride.arrivalDelaySeconds = minutes * 60;
   return journey;
+}
+
+/** Answers with the first sample journey, after applying `changes` to its S5 ride. */
+function answerWithSecondRide(changes) {
+  return answerWith(() => {
+    const journey = createJourney(3);
+    Object.assign(journey.legs[2], changes);
+    return { journeys: [journey] };
+  });
 }
 
 describe('planner', () => {
@@ -79,6 +89,44 @@ describe('planner', () => {
 
     await findButton('Arrive by 17:42');
     expect(getLastQuery(services).arriveBy).toBe(new Date(NOW).toISOString());
+  });
+
+  it.each([
+    ['first', '2027-10-31T00:30:00.000Z'],
+    ['second', '2027-10-31T01:30:00.000Z'],
+  ])('keeps the %s 02:30 of the repeated hour on Done', async (_occurrence, instant) => {
+    const { services } = await renderPlanner({ now: Date.parse(instant) });
+    fireEvent.press(await findButton('Leave now'));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    await findButton('Depart at 02:30');
+    expect(getLastQuery(services).departAt).toBe(instant);
+  });
+
+  it('searches by coordinates if a stored stop id no longer exists', async () => {
+    const searchJourneys = ({ to }) =>
+      to.stopId ? rejectWith('STOP_NOT_FOUND')() : fakeTransport.searchJourneys();
+
+    await renderPlanner({ transport: { searchJourneys } });
+
+    expect(await findButton(FIRST_OPTION)).toBeOnTheScreen();
+  });
+
+  it('names the rides of an option that have no live time', async () => {
+    const searchJourneys = answerWithSecondRide({ delaySeconds: undefined });
+
+    await renderPlanner({ transport: { searchJourneys } });
+
+    expect(await findButton(FIRST_OPTION)).toHaveTextContent(/S5 scheduled/);
+  });
+
+  it('shows no delay for a cancelled ride', async () => {
+    const searchJourneys = answerWithSecondRide({ cancelled: true, delaySeconds: 120 });
+
+    await renderPlanner({ transport: { searchJourneys } });
+
+    expect(await findButton(FIRST_OPTION)).not.toHaveTextContent(/\+2 min/);
   });
 
   it('remembers the chosen products', async () => {
@@ -140,6 +188,30 @@ describe('planner', () => {
 
     expect(await screen.findByText('Current location unavailable')).toBeOnTheScreen();
     expect(services.transport.searchJourneys).not.toHaveBeenCalled();
+  });
+
+  it('never starts at an approximate position', async () => {
+    const { services } = await renderPlanner({
+      params: { from: 'currentLocation', to: HAUPTBAHNHOF },
+      position: { ...KOTTBUSSER_TOR, accuracyMeters: 2000 },
+    });
+
+    expect(await screen.findByText(/^Your location is only approximate/)).toBeOnTheScreen();
+    expect(services.transport.searchJourneys).not.toHaveBeenCalled();
+  });
+
+  it('keeps the start when one position update is approximate', async () => {
+    const { services } = await renderPlanner({
+      params: { to: HAUPTBAHNHOF },
+      position: KOTTBUSSER_TOR,
+    });
+    await findButton(FIRST_OPTION);
+    services.location.getPosition.mockResolvedValue({ ...ALEXANDERPLATZ, accuracyMeters: 2000 });
+
+    await advanceTime(70_000);
+
+    await findButton(/^17:46 – 18:13/);
+    expect(getLastQuery(services).from.lat).toBe(KOTTBUSSER_TOR.lat);
   });
 
   it('starts at the new position after a long time in the background', async () => {
@@ -267,6 +339,25 @@ describe('journey detail', () => {
     expect(screen.getByText('Moritzplatz')).toBeOnTheScreen();
   });
 
+  it('labels only the ride without a live time as scheduled', async () => {
+    const searchJourneys = answerWithSecondRide({ delaySeconds: undefined });
+
+    await renderDetail({ transport: { searchJourneys } });
+
+    expect(await findButton('Show on the map: S5 to Westkreuz, Scheduled')).toHaveTextContent(
+      /Scheduled/,
+    );
+    expect(await findButton('Show on the map: U8 to Wittenau')).not.toHaveTextContent(/Scheduled/);
+  });
+
+  it('shows no delay for a cancelled ride', async () => {
+    const searchJourneys = answerWithSecondRide({ cancelled: true, delaySeconds: 120 });
+
+    await renderDetail({ transport: { searchJourneys } });
+
+    expect(screen.queryAllByText(/\+2 min/)).toHaveLength(0);
+  });
+
   it('shows the fare', async () => {
     await renderDetail();
 
@@ -326,6 +417,33 @@ describe('journey detail', () => {
     expect(screen.queryByText(/planned times/)).toBeNull();
   });
 
+  it('refreshes with the token of the search that replaced an expired one', async () => {
+    const { services } = await renderDetail({
+      transport: { refreshJourney: rejectWith('JOURNEY_EXPIRED') },
+    });
+    const journey = { ...createJourney(3), refreshToken: 'renewed' };
+    services.transport.searchJourneys.mockImplementation(
+      answerWith(() => ({ journeys: [journey] })),
+    );
+    await advanceTime(31_000);
+
+    await advanceTime(31_000);
+
+    expect(services.transport.refreshJourney.mock.lastCall[0]).toBe('renewed');
+  });
+
+  it.each(['UPSTREAM_ERROR', 'QUOTA_EXHAUSTED'])(
+    'does not search again after a refresh fails with %s',
+    async (code) => {
+      const { services } = await renderDetail({ transport: { refreshJourney: rejectWith(code) } });
+      services.transport.searchJourneys.mockClear();
+
+      await advanceTime(31_000);
+
+      expect(services.transport.searchJourneys).not.toHaveBeenCalled();
+    },
+  );
+
   it('says so when the journey has left the timetable', async () => {
     const { services } = await renderDetail({
       transport: { refreshJourney: rejectWith('JOURNEY_EXPIRED') },
@@ -358,14 +476,23 @@ describe('journey detail', () => {
     ]);
   });
 
-  it('opens a saved journey offline, as a plan', async () => {
+  async function openSavedJourneyOffline() {
     const { connection } = await renderDetail();
     fireEvent.press(screen.getByRole('checkbox', { name: 'Save journey' }));
     await screen.findByText('Saved to Recent journeys');
     screen.unmount();
     await renderApp('RecentJourneys', { connection, isOnline: false });
-
     fireEvent.press(await findButton(/^Kottbusser Tor to Hauptbahnhof/));
+  }
+
+  it('names the source of a saved journey offline', async () => {
+    await openSavedJourneyOffline();
+
+    expect(await screen.findByText(/^Data: Sample timetable/)).toBeOnTheScreen();
+  });
+
+  it('opens a saved journey offline, as a plan', async () => {
+    await openSavedJourneyOffline();
 
     expect(await screen.findByText('Saved plan, not live')).toBeOnTheScreen();
     expect(screen.getByText('Westkreuz')).toBeOnTheScreen();
