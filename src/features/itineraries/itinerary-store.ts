@@ -15,11 +15,10 @@ type ItineraryRow = { itinerary_json: string };
 type NewItinerary = Pick<UserItinerary, 'sourceId' | 'name' | 'startTime' | 'stops'>;
 
 function writeItinerary(executor: SqlExecutor, itinerary: UserItinerary): Promise<void> {
-  return executor.run('INSERT OR REPLACE INTO user_itineraries VALUES (?, ?, ?)', [
-    itinerary.id,
-    JSON.stringify(itinerary),
-    itinerary.createdAt,
-  ]);
+  return executor.run(
+    'INSERT OR REPLACE INTO user_itineraries (id, itinerary_json, created_at) VALUES (?, ?, ?)',
+    [itinerary.id, JSON.stringify(itinerary), itinerary.createdAt],
+  );
 }
 
 /** Newest first. */

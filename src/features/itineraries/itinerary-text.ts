@@ -4,10 +4,10 @@ import { formatClockRange, formatDay, joinParts } from '@/lib/format';
 
 import { itineraryStrings } from './itineraries.i18n';
 import type { UserItinerary } from './itinerary';
-import type { Timeline } from './timeline';
+import type { ItineraryTimeline } from './timeline';
 
 /** "4 stops · 10:00 – 15:05". */
-export function useSummarizeTimeline(): (timeline: Timeline) => string {
+export function useSummarizeTimeline(): (timeline: ItineraryTimeline) => string {
   const t = useStrings(itineraryStrings);
   return ({ start, end, visits }) =>
     joinParts([
@@ -16,7 +16,10 @@ export function useSummarizeTimeline(): (timeline: Timeline) => string {
     ]);
 }
 
-export function useFormatShareText(): (itinerary: UserItinerary, timeline: Timeline) => string {
+export function useFormatItineraryShareText(): (
+  itinerary: UserItinerary,
+  timeline: ItineraryTimeline,
+) => string {
   const language = useLanguage();
   const summarizeTimeline = useSummarizeTimeline();
   return ({ name, date }, timeline) => {
@@ -29,7 +32,7 @@ export function useFormatShareText(): (itinerary: UserItinerary, timeline: Timel
 }
 
 /** Names the timetable behind the transit legs; undefined if there is none. */
-export function useTimetableCredit({ visits }: Timeline): string | undefined {
+export function useTimetableCredit({ visits }: ItineraryTimeline): string | undefined {
   const t = useStrings(itineraryStrings);
   const transitLeg = visits.map((visit) => visit.next?.leg).find((leg) => leg?.kind === 'transit');
   return transitLeg && t('timetableCredit', { sourceName: transitLeg.sourceName });

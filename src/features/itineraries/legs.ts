@@ -1,6 +1,7 @@
 import type { Journey, JourneyPage } from '@/api/types';
+import { toPlannedJourney } from '@/features/journeys/journey-rules';
 import { getLegLine, type LineIdentity } from '@/features/lines/line';
-import { getMinutesBetween } from '@/lib/berlin-time';
+import { getMinutesBetween, toEpochMs } from '@/lib/berlin-time';
 import { getDistanceMeters, getWalkingMinutes, type Point } from '@/lib/geo';
 
 const MIN_TRANSIT_DISTANCE_METERS = 1200;
@@ -21,11 +22,10 @@ export function estimateLeg(from: Point, to: Point): ItineraryLeg {
 }
 
 /** Uses planned times, because the leg is cached for longer than a delay stays valid. */
-function toItineraryLeg({ legs, departure, arrival }: Journey, sourceName: string): ItineraryLeg {
-  const minutes = getMinutesBetween(
-    legs[0]?.plannedDeparture ?? departure,
-    legs.at(-1)?.plannedArrival ?? arrival,
-  );
+function toItineraryLeg(journey: Journey, departAt: number, sourceName: string): ItineraryLeg {
+  const { legs, departure, arrival } = toPlannedJourney(journey);
+  // A delayed journey can have a planned departure before `departAt`.
+  const minutes = getMinutesBetween(Math.min(departAt, toEpochMs(departure)), arrival);
   if (legs.every((leg) => leg.walking)) {
     const distanceMeters = legs.reduce((total, leg) => total + (leg.distanceMeters ?? 0), 0);
     return { kind: 'walk', minutes, distanceMeters };
@@ -34,10 +34,16 @@ function toItineraryLeg({ legs, departure, arrival }: Journey, sourceName: strin
   return { kind: 'transit', minutes, lines, sourceName };
 }
 
-/** The shortest journey that is not cancelled, or null if there is none. */
-export function selectFastestLeg({ journeys, sourceName }: JourneyPage): ItineraryLeg | null {
+/**
+ * The earliest arrival that is not cancelled, or null if there is none. Its minutes count from
+ * `departAt` (epoch milliseconds), so they include the wait.
+ */
+export function selectEarliestLeg(
+  { journeys, sourceName }: JourneyPage,
+  departAt: number,
+): ItineraryLeg | null {
   const legs = journeys
     .filter((journey) => !journey.legs.some((leg) => leg.cancelled))
-    .map((journey) => toItineraryLeg(journey, sourceName));
+    .map((journey) => toItineraryLeg(journey, departAt, sourceName));
   return legs.sort((first, second) => first.minutes - second.minutes)[0] ?? null;
 }

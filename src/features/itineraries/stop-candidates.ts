@@ -4,6 +4,7 @@ import { useContentSummaries } from '@/features/content/content-queries';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { hasEnded } from '@/features/content/schedule';
 import type { EndpointMatch } from '@/features/journeys/use-endpoint-search';
+import { getItemType } from '@/features/listings/filters';
 import { useSavedEntries, type SavedEntry } from '@/features/saved-places/saved-entries';
 import { useContentSearch } from '@/features/search/use-content-search';
 import { useStrings } from '@/i18n/i18n';
@@ -29,10 +30,7 @@ function useCreateItemCandidate(): (item: ContentSummary & Point) => StopCandida
   const getLabel = useTaxonomyLabel();
   return (item) => ({
     stop: { placeId: item.id, name: item.title, lat: item.lat, lng: item.lng },
-    description: joinParts([
-      getLabel(item.subcategory ?? item.category),
-      getDistrictName(item.district),
-    ]),
+    description: joinParts([getLabel(getItemType(item)), getDistrictName(item.district)]),
     pinStyle: getContentPinStyle(item),
     item,
   });

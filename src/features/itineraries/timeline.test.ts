@@ -3,20 +3,20 @@ import { createStops } from 'testing/itinerary-fixtures';
 import { formatClock, getBerlinDay } from '@/lib/berlin-time';
 
 import { estimateLeg } from './legs';
-import { createTimeline, getVisitWarning } from './timeline';
+import { createItineraryTimeline, getVisitWarning } from './timeline';
 
 /** Stays of 30 minutes and walks of 10: the three stops take 110 minutes. */
 const stops = createStops(3);
 
 const onSaturday = (time) => `2027-01-16T${time}:00+01:00`;
 
-describe('createTimeline', () => {
+describe('createItineraryTimeline', () => {
   it.each([
     ['an ordinary day', '2027-01-16', '10:00', ['10:00', '10:40', '11:20']],
     ['the night that skips an hour', '2027-03-28', '01:00', ['01:00', '01:40', '03:20']],
     ['the night that repeats an hour', '2027-10-31', '01:50', ['01:50', '02:30', '02:10']],
   ])('gives arrivals in Berlin time on %s', (_description, date, startTime, expectedTimes) => {
-    const { visits } = createTimeline({ date, startTime, stops }, estimateLeg, 0);
+    const { visits } = createItineraryTimeline({ date, startTime, stops }, estimateLeg, 0);
 
     expect(visits.map((visit) => formatClock(visit.arrival))).toEqual(expectedTimes);
   });
@@ -29,7 +29,7 @@ describe('createTimeline', () => {
   ])('starts an undated itinerary %s', (_description, startTime, currentTime, expectedDay) => {
     const now = Date.parse(onSaturday(currentTime));
 
-    const { start } = createTimeline({ startTime, stops }, estimateLeg, now);
+    const { start } = createItineraryTimeline({ startTime, stops }, estimateLeg, now);
 
     expect(getBerlinDay(start)).toBe(expectedDay);
   });

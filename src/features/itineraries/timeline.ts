@@ -12,11 +12,11 @@ export type Visit = {
   next?: { stop: UserStop; leg: ItineraryLeg };
 };
 
-export type Timeline = { start: number; end: number; visits: Visit[] };
+export type ItineraryTimeline = { start: number; end: number; visits: Visit[] };
 
 type GetLeg = (from: UserStop, to: UserStop) => ItineraryLeg;
 
-function createTimelineAt(start: number, stops: UserStop[], getLeg: GetLeg): Timeline {
+function createTimelineAt(start: number, stops: UserStop[], getLeg: GetLeg): ItineraryTimeline {
   const visits: Visit[] = [];
   let arrival = start;
   for (const [index, stop] of stops.entries()) {
@@ -30,12 +30,12 @@ function createTimelineAt(start: number, stops: UserStop[], getLeg: GetLeg): Tim
 }
 
 /** Without a date, the itinerary is the run that is in progress at `now`, else the next one. */
-export function createTimeline(
+export function createItineraryTimeline(
   { date, startTime, stops }: Pick<UserItinerary, 'date' | 'startTime' | 'stops'>,
   getLeg: GetLeg,
   now: number,
-): Timeline {
-  const createForDay = (day: string): Timeline =>
+): ItineraryTimeline {
+  const createForDay = (day: string): ItineraryTimeline =>
     createTimelineAt(fromBerlinTime(day, startTime), stops, getLeg);
   if (date) return createForDay(date);
 

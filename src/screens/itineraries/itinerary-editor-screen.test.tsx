@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { createStop, createStops, failWrites, storeItinerary } from 'testing/itinerary-fixtures';
-import { advanceTime, renderApp } from 'testing/render-app';
+import { advanceTime, NOW, renderApp } from 'testing/render-app';
 
 import { getItineraries } from '@/features/itineraries/itinerary-store';
+import { NativeDateTimeField } from '@/services/native/native-date-time-field';
+
+import { createJourney } from '../../../dev/fakeTransport';
 
 const DEBOUNCE_MS = 1000;
 /** Too far to walk; the estimate is 12 minutes. */
@@ -38,6 +41,13 @@ function getStopNames() {
 async function dropStop(from, to) {
   act(() => screen.UNSAFE_getByType(ReorderableList).props.onReorder({ from, to }));
   await advanceTime(10);
+}
+
+async function changeStartTime(instant) {
+  await pressButton(/10:00$/);
+  act(() => screen.UNSAFE_getByType(NativeDateTimeField).props.onChange(Date.parse(instant)));
+  await pressButton('Done');
+  await advanceTime(DEBOUNCE_MS);
 }
 
 describe('stops', () => {
@@ -190,6 +200,43 @@ describe('legs', () => {
     await advanceTime(DEBOUNCE_MS);
 
     expect(screen.getByText('About 12 min · estimate')).toBeVisible();
+  });
+
+  it('includes the wait for the departure in the next arrival', async () => {
+    const minutesUntilDeparture = (Date.parse('2027-01-16T11:00:00+01:00') - NOW) / 60_000;
+    const searchJourneys = async () => ({ journeys: [createJourney(minutesUntilDeparture)] });
+
+    await renderEditor(createStops(2, TRANSIT_GAP_METERS), { transport: { searchJourneys } });
+
+    expect(await screen.findByText('11:27 · stay 30 min')).toBeVisible();
+  });
+
+  it('searches step-free journeys if that setting is on', async () => {
+    const { services } = await renderEditor(createStops(2, TRANSIT_GAP_METERS), {
+      settings: { stepFree: true },
+    });
+
+    expect(services.transport.searchJourneys.mock.lastCall[0].stepFree).toBe(true);
+  });
+
+  it('sends no query when the start moves within the daytime', async () => {
+    const { services } = await renderEditor(createStops(4, TRANSIT_GAP_METERS));
+    services.transport.searchJourneys.mockClear();
+
+    await changeStartTime('2027-01-16T13:00:00+01:00');
+
+    expect(await screen.findByText(/Travel times: Sample timetable/)).toBeVisible();
+    expect(services.transport.searchJourneys).not.toHaveBeenCalled();
+  });
+
+  it('searches a leg again when the start moves it into the night', async () => {
+    const { services } = await renderEditor(createStops(2, TRANSIT_GAP_METERS));
+
+    await changeStartTime('2027-01-16T01:00:00+01:00');
+
+    expect(services.transport.searchJourneys.mock.lastCall[0].departAt).toBe(
+      '2027-01-16T00:30:00.000Z',
+    );
   });
 
   it('sends three queries for a drag', async () => {

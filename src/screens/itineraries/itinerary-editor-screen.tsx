@@ -8,7 +8,7 @@ import type { UserItinerary, UserStop } from '@/features/itineraries/itinerary';
 import { ItineraryMap } from '@/features/itineraries/itinerary-map';
 import { ItineraryMenu } from '@/features/itineraries/itinerary-menu';
 import {
-  useFormatShareText,
+  useFormatItineraryShareText,
   useSummarizeTimeline,
   useTimetableCredit,
 } from '@/features/itineraries/itinerary-text';
@@ -50,7 +50,7 @@ function ItineraryEditor({ navigation, itinerary }: EditorProps): ReactNode {
   const share = useShare();
   const { showRemoved } = useFeedback();
   const summarizeTimeline = useSummarizeTimeline();
-  const formatShareText = useFormatShareText();
+  const formatShareText = useFormatItineraryShareText();
   const findStopItem = useFindStopItem();
   const editItinerary = useEditItinerary(id);
   const deleteItinerary = useDeleteItinerary(navigation.goBack);
