@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 
 import { getDistrictName, useTaxonomyLabel } from '@/features/content/content-labels';
 import { LineBadges } from '@/features/lines/line-badge';
+import { getItemType } from '@/features/listings/filters';
 import { updateSettings, useSettings } from '@/features/settings/settings-store';
 import { useStrings } from '@/i18n/i18n';
 import { joinParts } from '@/lib/format';
@@ -21,10 +22,11 @@ function useItemCaption(item: MapItem): string {
   const t = useStrings(mapStrings);
   const getLabel = useTaxonomyLabel();
   switch (item.kind) {
-    case 'content': {
-      const { subcategory, category, district } = item.content;
-      return joinParts([getLabel(subcategory ?? category), getDistrictName(district)]);
-    }
+    case 'content':
+      return joinParts([
+        getLabel(getItemType(item.content)),
+        getDistrictName(item.content.district),
+      ]);
     case 'saved':
       return joinParts([t('saved'), item.entry.categoryLabel]);
     case 'station':

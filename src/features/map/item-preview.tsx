@@ -5,6 +5,7 @@ import { ContentRow } from '@/features/content/content-row';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { NextDepartures } from '@/features/departures/next-departures';
 import { AddToItineraryButton } from '@/features/itineraries/add-to-itinerary-button';
+import type { NewStop } from '@/features/itineraries/use-create-stop';
 import type { Endpoint } from '@/features/journeys/endpoint';
 import { getLineKey } from '@/features/lines/line';
 import { LineBadges } from '@/features/lines/line-badge';
@@ -22,7 +23,7 @@ import { getDistanceMeters } from '@/lib/geo';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { CardHeader } from '@/ui/map/card-header';
-import { Box, Row, Text } from '@/ui/primitives';
+import { Box, Row, Text, type BoxProps } from '@/ui/primitives';
 
 import type { MapItem, MapItemOf } from './map-items';
 import { mapStrings } from './map.i18n';
@@ -40,6 +41,28 @@ export type CardActions = {
 };
 
 type Props<Item> = { item: Item; actions: CardActions };
+
+type DestinationProps = BoxProps & { stop: NewStop; actions: CardActions };
+
+function DestinationActions({ stop, actions, ...props }: DestinationProps): ReactNode {
+  const tCommon = useStrings(commonStrings);
+  const { name, lat, lng } = stop;
+  return (
+    <Row gap="s" alignItems="stretch" {...props}>
+      <Button
+        label={tCommon('directions')}
+        icon="directions"
+        flex={1}
+        onPress={() => actions.onDirections({ name, lat, lng })}
+      />
+      <AddToItineraryButton
+        stop={stop}
+        variant="filled"
+        onOpenItinerary={actions.onOpenItinerary}
+      />
+    </Row>
+  );
+}
 
 function StationPreview({ item, actions }: Props<MapItemOf<'station'>>): ReactNode {
   const t = useStrings(mapStrings);
@@ -113,7 +136,6 @@ function DisruptionPreview({ item, actions }: Props<MapItemOf<'disruption'>>): R
 
 function MatchPreview({ item, actions }: Props<MapItemOf<'match'>>): ReactNode {
   const t = useStrings(mapStrings);
-  const tCommon = useStrings(commonStrings);
   const tPlaces = useStrings(placesStrings);
   const getCategoryLabel = usePlaceCategoryLabel();
   const { name, lat, lng, kind, category, area } = item.match;
@@ -121,19 +143,7 @@ function MatchPreview({ item, actions }: Props<MapItemOf<'match'>>): ReactNode {
   return (
     <Box paddingHorizontal="l" paddingVertical="s" gap="s">
       <CardHeader kicker={joinParts([kindLabel, area])} title={name} onClose={actions.onClose} />
-      <Row gap="s" alignItems="stretch">
-        <Button
-          label={tCommon('directions')}
-          icon="directions"
-          flex={1}
-          onPress={() => actions.onDirections({ name, lat, lng })}
-        />
-        <AddToItineraryButton
-          stop={{ name, lat, lng }}
-          variant="filled"
-          onOpenItinerary={actions.onOpenItinerary}
-        />
-      </Row>
+      <DestinationActions stop={{ name, lat, lng }} actions={actions} />
       <Text variant="caption">{tPlaces('credit')}</Text>
     </Box>
   );
@@ -142,11 +152,19 @@ function MatchPreview({ item, actions }: Props<MapItemOf<'match'>>): ReactNode {
 function SavedPreview({ item, actions }: Props<MapItemOf<'saved'>>): ReactNode {
   const { entry, name, lat, lng } = item;
   return entry.item ? (
-    <SavedEntryRow
-      entry={entry}
-      trailing={<Icon name="chevron-right" color="textMuted" />}
-      onPress={() => actions.onOpenContent(entry.item)}
-    />
+    <>
+      <SavedEntryRow
+        entry={entry}
+        trailing={<Icon name="chevron-right" color="textMuted" />}
+        onPress={() => actions.onOpenContent(entry.item)}
+      />
+      <DestinationActions
+        stop={{ placeId: entry.item.id, name, lat, lng }}
+        actions={actions}
+        paddingHorizontal="l"
+        paddingBottom="s"
+      />
+    </>
   ) : (
     <PlaceCard
       place={entry.place}
@@ -159,13 +177,22 @@ function SavedPreview({ item, actions }: Props<MapItemOf<'saved'>>): ReactNode {
 
 function ContentPreview({ item, actions }: Props<MapItemOf<'content'>>): ReactNode {
   const { position } = useLocation();
+  const { content, name, lat, lng } = item;
   return (
-    <ContentRow
-      item={item.content}
-      distanceMeters={position && getDistanceMeters(position, item)}
-      trailing={<Icon name="chevron-right" color="textMuted" />}
-      onPress={() => actions.onOpenContent(item.content)}
-    />
+    <>
+      <ContentRow
+        item={content}
+        distanceMeters={position && getDistanceMeters(position, item)}
+        trailing={<Icon name="chevron-right" color="textMuted" />}
+        onPress={() => actions.onOpenContent(content)}
+      />
+      <DestinationActions
+        stop={{ placeId: content.id, name, lat, lng }}
+        actions={actions}
+        paddingHorizontal="l"
+        paddingBottom="s"
+      />
+    </>
   );
 }
 

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { storeItinerary } from 'testing/itinerary-fixtures';
 import { getCameraCentre, getMarker, getMarkerLabels, moveMap } from 'testing/map-events';
+import { fitToCoordinates } from 'testing/react-native-maps-mock';
 import { advanceTime, renderApp } from 'testing/render-app';
 
+import { getItineraries } from '@/features/itineraries/itinerary-store';
 import { CITY_CENTRE } from '@/lib/city';
 import { getDistanceMeters } from '@/lib/geo';
 import { ServiceError } from '@/services/service-error';
@@ -60,6 +63,19 @@ it('mounts no map until its tab is opened', async () => {
   await renderApp('Explore');
 
   expect(screen.queryByTestId('map', { includeHiddenElements: true })).toBeNull();
+});
+
+it('does not move the camera on return from the background', async () => {
+  const { services, setAppState } = await renderMap({ position: GATE });
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + 120_000);
+  services.location.getPosition.mockResolvedValue({ lat: GATE.lat + 0.0003, lng: GATE.lng });
+  fitToCoordinates.mockClear();
+
+  await setAppState('active');
+  await advanceTime(1000);
+
+  expect(fitToCoordinates).not.toHaveBeenCalled();
 });
 
 describe('layers', () => {
@@ -174,6 +190,18 @@ describe('cards', () => {
     await pressControl('button', /^Brandenburg Gate/);
 
     expect(await screen.findByText('A sample body.')).toBeOnTheScreen();
+  });
+
+  it('adds a venue to an itinerary', async () => {
+    const { connection, database } = await storeItinerary([]);
+    await renderMap({ connection });
+    await pressElement(getMarker(GATE.title));
+
+    await pressControl('button', 'Add to itinerary');
+    await pressControl('button', /^My Saturday/);
+
+    const [itinerary] = await getItineraries(database);
+    expect(itinerary.stops).toMatchObject([{ placeId: GATE.id, name: GATE.title }]);
   });
 
   it("shows a station's next departures", async () => {
