@@ -26,3 +26,28 @@ it.each(['event', 'weekend_pick', 'essential', 'itinerary'])(
     expect(listFacts(type).filter((facts) => !facts.startsAt)).not.toHaveLength(0);
   },
 );
+
+it('has distinct first images within each list', () => {
+  const venues = listFacts('venue');
+  const lists = {
+    ...Object.fromEntries(
+      Object.keys(VENUE_SUBCATEGORIES).map((category) => [
+        category,
+        venues.filter((facts) => facts.category === category),
+      ]),
+    ),
+    essentials: listFacts('essential'),
+    weekend: [
+      ...listFacts('event'),
+      ...listFacts('weekend_pick'),
+      ...venues.filter((facts) => facts.category === 'culture'),
+    ],
+  };
+
+  for (const [listName, items] of Object.entries(lists)) {
+    const files = items.map((facts) => facts.images[0]?.file);
+    const duplicateFiles = files.filter((file, index) => files.indexOf(file) !== index);
+
+    expect(duplicateFiles, `duplicate first images in list "${listName}"`).toEqual([]);
+  }
+});

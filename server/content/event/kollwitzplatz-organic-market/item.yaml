@@ -5,7 +5,7 @@ lng: 13.41808
 address: Wörther Straße, 10435 Berlin
 openingHours: Th 12:00-19:00; PH off
 tags: [free, outdoor, family]
-images: [weekly-market.svg]
+images: [honey-stall.svg]
 linkedPlaceIds: [kollwitzkiez]
 sourceName: Grüne Liga Berlin
 sourceUrl: https://www.grueneliga-berlin.de/themen-projekte2/oekomarkt/

@@ -5,7 +5,7 @@ lng: 13.41144
 address: Rosa-Luxemburg-Straße 30, 10178 Berlin
 openingHours: Sa 23:59-01:30
 tags: [free, indoor]
-images: [cinema.svg]
+images: [cinema-organ.svg]
 linkedPlaceIds: [babylon]
 sourceName: visitBerlin
 sourceUrl: https://www.visitberlin.de/de/babylon

@@ -6,7 +6,7 @@ lng: 13.4021
 address: Arkonaplatz, 10435 Berlin
 openingHours: Su 10:00-16:00
 tags: [free, outdoor]
-images: [antique-stall.svg]
+images: [sixties-furniture.svg]
 sourceName: Flohmarkt am Arkonaplatz
 sourceUrl: http://www.troedelmarkt-arkonaplatz.de
 publishedAt: 2027-01-10

@@ -6,7 +6,7 @@ lng: 13.40699
 address: Dircksenstraße 40, 10178 Berlin
 openingHours: Mo-Su 20:00-01:00
 tags: [indoor]
-images: [jazz-club.svg]
+images: [double-bass.svg]
 sourceName: b-flat
 sourceUrl: http://b-flat-berlin.de/
 publishedAt: 2027-01-10

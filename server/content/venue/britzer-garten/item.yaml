@@ -5,7 +5,7 @@ lat: 52.4313
 lng: 13.4133
 address: Sangerhauser Weg 1, 12349 Berlin
 tags: [outdoor, family]
-images: [lake.svg]
+images: [tulip-garden.svg]
 sourceName: Wikidata
 sourceUrl: https://www.wikidata.org/wiki/Q565659
 publishedAt: 2027-01-10

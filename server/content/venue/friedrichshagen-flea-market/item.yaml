@@ -6,7 +6,7 @@ lng: 13.62602
 address: Schöneicher Straße 1, 12587 Berlin
 openingHours: Apr-Dec Su 09:00-16:00
 tags: [free, outdoor, family]
-images: [book-stall.svg]
+images: [toy-stall.svg]
 sourceName: oldthing
 sourceUrl: https://oldthing.de/Berliner-Flohmarkt/Secondhand-und-Kunst/Flohmarkt-Friedrichshagen/
 publishedAt: 2027-01-10

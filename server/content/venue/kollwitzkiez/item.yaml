@@ -5,7 +5,7 @@ lat: 52.5362
 lng: 13.4172
 address: Kollwitzplatz, 10435 Berlin
 tags: [free, outdoor, family]
-images: [tram-street.svg]
+images: [water-tower.svg]
 sourceName: Wikidata
 sourceUrl: https://www.wikidata.org/wiki/Q872494
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.54049
 lng: 13.41218
 address: Schönhauser Allee 44b, 10435 Berlin
 tags: [outdoor, family]
-images: [currywurst.svg]
+images: [viaduct-kiosk.svg]
 sourceName: Wikidata
 sourceUrl: https://www.wikidata.org/wiki/Q879342
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.50566
 lng: 13.33769
 address: Budapester Straße 40, 10787 Berlin
 tags: [indoor, outdoor]
-images: [rooftop-bar.svg]
+images: [monkey-bar.svg]
 sourceName: Monkey Bar
 sourceUrl: https://monkeybarberlin.de/
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.41722
 lng: 13.625
 address: Straße zum Müggelturm 1, 12559 Berlin
 tags: [outdoor, family]
-images: [hilltop-view.svg]
+images: [mueggelturm.svg]
 sourceName: Wikidata
 sourceUrl: https://www.wikidata.org/wiki/Q895969
 publishedAt: 2027-01-10

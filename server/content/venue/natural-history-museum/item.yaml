@@ -6,7 +6,7 @@ lng: 13.37912
 address: Invalidenstraße 43, 10115 Berlin
 openingHours: Tu-Fr 09:30-18:00; Sa-Su 10:00-18:00
 tags: [indoor, family]
-images: [dinosaur-museum.svg]
+images: [archaeopteryx.svg]
 sourceName: Museum für Naturkunde
 sourceUrl: https://www.museumfuernaturkunde.berlin/
 publishedAt: 2027-01-10

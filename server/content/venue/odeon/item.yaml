@@ -5,7 +5,7 @@ lat: 52.48205
 lng: 13.34965
 address: Hauptstraße 116, 10827 Berlin
 tags: [indoor]
-images: [cinema.svg]
+images: [neon-cinema.svg]
 sourceName: Yorck Kinos
 sourceUrl: https://yorck.de/kinos/odeon
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.4743
 lng: 13.4454
 address: Richardplatz, 12055 Berlin
 tags: [free, outdoor]
-images: [old-town-lane.svg]
+images: [smithy.svg]
 sourceName: Wikidata
 sourceUrl: https://www.wikidata.org/wiki/Q831355
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.49866
 lng: 13.30227
 address: Kurfürstendamm 153, 10709 Berlin
 tags: [indoor]
-images: [theatre.svg]
+images: [schaubuehne.svg]
 sourceName: Schaubühne
 sourceUrl: https://www.schaubuehne.de
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.50039
 lng: 13.42216
 address: Oranienstraße 190, 10999 Berlin
 tags: [indoor]
-images: [concert-stage.svg]
+images: [punk-guitar.svg]
 sourceName: SO36
 sourceUrl: https://www.so36.de
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.495
 lng: 13.3547
 address: Winterfeldtplatz, 10781 Berlin
 tags: [free, outdoor]
-images: [tenement-street.svg]
+images: [rainbow-station.svg]
 sourceName: Wikidata
 sourceUrl: https://www.wikidata.org/wiki/Q317584
 publishedAt: 2027-01-10

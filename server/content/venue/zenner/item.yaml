@@ -5,7 +5,7 @@ lat: 52.48752
 lng: 13.47772
 address: Alt-Treptow 15, 12435 Berlin
 tags: [outdoor, family]
-images: [beer-garden.svg]
+images: [riverside-club.svg]
 sourceName: Zenner
 sourceUrl: https://www.zenner.berlin/garten/
 publishedAt: 2027-01-10

@@ -5,7 +5,7 @@ lat: 52.50608
 lng: 13.33421
 address: Hardenbergstraße 29a, 10623 Berlin
 tags: [indoor, family]
-images: [film-festival.svg]
+images: [zoo-palast.svg]
 sourceName: Zoo Palast
 sourceUrl: https://zoopalast.premiumkino.de/
 publishedAt: 2027-01-10

@@ -4,7 +4,7 @@ lat: 52.50608
 lng: 13.33421
 address: Hardenbergstraße 29a, 10623 Berlin
 tags: [indoor, family]
-images: [film-festival.svg]
+images: [cinema-seat.svg]
 linkedPlaceIds: [zoo-palast]
 sourceName: Zoo Palast
 sourceUrl: https://zoopalast.premiumkino.de/

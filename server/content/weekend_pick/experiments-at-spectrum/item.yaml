@@ -5,7 +5,7 @@ lng: 13.3794
 address: Möckernstraße 26, 10963 Berlin
 openingHours: Tu-Fr 09:00-17:30; Sa-Su 10:00-18:00
 tags: [indoor, family]
-images: [technology-museum.svg]
+images: [magnet-experiment.svg]
 linkedPlaceIds: [technikmuseum, park-am-gleisdreieck]
 sourceName: Deutsches Technikmuseum
 sourceUrl: https://technikmuseum.berlin

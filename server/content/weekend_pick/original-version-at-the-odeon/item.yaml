@@ -4,7 +4,7 @@ lat: 52.48205
 lng: 13.34965
 address: Hauptstraße 116, 10827 Berlin
 tags: [indoor]
-images: [cinema.svg]
+images: [subtitled-film.svg]
 linkedPlaceIds: [odeon, rueyam]
 sourceName: Yorck Kinos
 sourceUrl: https://yorck.de/kinos/odeon

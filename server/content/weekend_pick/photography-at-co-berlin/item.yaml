@@ -5,7 +5,7 @@ lng: 13.33063
 address: Hardenbergstraße 22–24, 10623 Berlin
 openingHours: Mo-Su 11:00-20:00
 tags: [indoor]
-images: [gallery.svg]
+images: [camera.svg]
 linkedPlaceIds: [savignyplatz, memorial-church]
 sourceName: C/O Berlin
 sourceUrl: https://www.co-berlin.org
