@@ -5,7 +5,7 @@ import {
   decompressJson,
   type CompressedJson,
 } from '../../lib/response-cache.ts';
-import { assertStopExists, describeSource, type TransportContext } from './transport-context.ts';
+import { describeSource, type TransportContext } from './transport-context.ts';
 import type { Board } from './transport-schemas.ts';
 import { fetchDepartures } from './vbb/gateway.ts';
 import { ReservedQuotaError } from './vbb/quota.ts';
@@ -47,7 +47,7 @@ export function createBoardService(context: TransportContext): BoardService {
   ): Promise<CachedBoard> {
     async function loadBoard(): Promise<CachedBoard> {
       const source = describeSource(context);
-      await assertStopExists(context, 'stopId', stopId);
+      await context.assertStopExists('stopId', stopId);
       const departures = await fetchDepartures(context.vbb, stopId, language, quotaPercent);
       return { fullBoard: compressJson({ departures, ...source }), cardsByLimit: new Map() };
     }

@@ -10,7 +10,7 @@ import {
   type CompressedJson,
 } from '../../lib/response-cache.ts';
 import type { LimitedService } from './client-limit.ts';
-import { assertStopExists, describeSource, type TransportContext } from './transport-context.ts';
+import { describeSource, type TransportContext } from './transport-context.ts';
 import type { JourneyPage, RefreshedJourney, Trip } from './transport-schemas.ts';
 import { fetchJourneys, fetchRefreshedJourney, fetchTrip } from './vbb/gateway.ts';
 import type { JourneySearch } from './vbb/journey-search.ts';
@@ -47,7 +47,7 @@ async function assertSearchable(context: TransportContext, search: JourneySearch
   for (const parameterName of ['from', 'to'] as const) {
     const end = search[parameterName];
     if (typeof end === 'string') {
-      await assertStopExists(context, parameterName, end);
+      await context.assertStopExists(parameterName, end);
     } else if (!isInsideBounds(end, REGION_BOUNDS)) {
       throw new ApiError('NO_STOP_NEARBY', `${parameterName}: outside Berlin and Brandenburg`);
     }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../../app.ts';
 import type { Database } from '../../db/client.ts';
@@ -9,6 +9,8 @@ import { createVbbClient } from './vbb/client.ts';
 import type { Vbb } from './vbb/gateway.ts';
 import { createQuota, hashAccessId } from './vbb/quota.ts';
 
+type AssertStopExists = (parameterName: string, stopId: string) => Promise<void>;
+
 /** What the transport services share. */
 export type TransportContext = {
   database: Database;
@@ -16,7 +18,21 @@ export type TransportContext = {
   sourceName: string;
   accessIdHash: string;
   countCacheMiss: CountCacheMiss;
+  assertStopExists: AssertStopExists;
 };
+
+/** The check keeps an unknown id from spending quota. */
+function prepareStopCheck(database: Database): AssertStopExists {
+  const statement = database
+    .select({ stopId: stops.stopId })
+    .from(stops)
+    .where(eq(stops.stopId, sql.placeholder('stopId')))
+    .prepare('find_stop_id');
+  return async (parameterName, stopId) => {
+    const [stop] = await statement.execute({ stopId });
+    if (!stop) throw new ApiError('STOP_NOT_FOUND', `${parameterName}: unknown stop`);
+  };
+}
 
 export function createTransportContext(dependencies: Dependencies): TransportContext {
   const { config, database, logger, transportSource } = dependencies;
@@ -36,6 +52,7 @@ export function createTransportContext(dependencies: Dependencies): TransportCon
     sourceName: transportSource.sourceName,
     accessIdHash: hashAccessId(config),
     countCacheMiss: createClientLimit(config.RATE_LIMIT_PER_MINUTE),
+    assertStopExists: prepareStopCheck(database),
   };
 }
 
@@ -45,14 +62,4 @@ export function describeSource({ sourceName }: TransportContext): {
   sourceName: string;
 } {
   return { fetchedAt: new Date().toISOString(), sourceName };
-}
-
-/** Keeps an unknown id from spending quota. */
-export async function assertStopExists(
-  { database }: TransportContext,
-  parameterName: string,
-  stopId: string,
-): Promise<void> {
-  const stopCount = await database.$count(stops, eq(stops.stopId, stopId));
-  if (stopCount === 0) throw new ApiError('STOP_NOT_FOUND', `${parameterName}: unknown stop`);
 }

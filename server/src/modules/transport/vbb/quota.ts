@@ -31,22 +31,19 @@ export type ConsumeQuota = (service: VbbService, quotaPercent: number) => Promis
 
 type Counter = typeof vbbRequestCounts.$inferSelect;
 
+type AddToCounters = (service: VbbService, now: DateTime, amount: number) => Promise<Counter[]>;
+
 /** One atomic statement, so concurrent callers each receive different counts. */
-function addToCounters(
-  database: Database,
-  { accessIdHash, service }: Pick<Counter, 'accessIdHash' | 'service'>,
-  now: DateTime,
-  amount: number,
-): Promise<Counter[]> {
-  return database
+function prepareCounterUpdate(database: Database, accessIdHash: string): AddToCounters {
+  const statement = database
     .insert(vbbRequestCounts)
     .values(
       PERIODS.map((period) => ({
         accessIdHash,
-        service,
+        service: sql.placeholder('service'),
         period,
-        periodStart: now.startOf(period).toJSDate(),
-        requestCount: amount,
+        periodStart: sql.placeholder(period),
+        requestCount: sql.placeholder('amount'),
       })),
     )
     .onConflictDoUpdate({
@@ -56,9 +53,15 @@ function addToCounters(
         vbbRequestCounts.period,
         vbbRequestCounts.periodStart,
       ],
-      set: { requestCount: sql`${vbbRequestCounts.requestCount} + ${amount}` },
+      set: { requestCount: sql`${vbbRequestCounts.requestCount} + ${sql.placeholder('amount')}` },
     })
-    .returning();
+    .returning()
+    .prepare('add_to_vbb_request_counts');
+
+  return (service, now, amount) => {
+    const periodStarts = PERIODS.map((period) => [period, now.startOf(period).toJSDate()]);
+    return statement.execute({ service, amount, ...Object.fromEntries(periodStarts) });
+  };
 }
 
 export function getHourlyLimit(service: VbbService, config: VbbConfig): number {
@@ -71,19 +74,18 @@ export function hashAccessId(config: VbbConfig): string {
 }
 
 export function createQuota(database: Database, config: VbbConfig): ConsumeQuota {
-  const accessIdHash = hashAccessId(config);
+  const addToCounters = prepareCounterUpdate(database, hashAccessId(config));
   return async (service, quotaPercent) => {
     const now = toBerlinTime(new Date());
-    const key = { accessIdHash, service };
     const hourlyLimit = getHourlyLimit(service, config);
-    const exceededCounters = (await addToCounters(database, key, now, 1)).filter(
+    const exceededCounters = (await addToCounters(service, now, 1)).filter(
       ({ period, requestCount }) =>
         requestCount > (hourlyLimit * PERIOD_FACTORS[period] * quotaPercent) / 100,
     );
     if (exceededCounters.length === 0) return;
 
     // Undone here, not by a rollback: a transaction would lock the counters across round trips.
-    await addToCounters(database, key, now, -1);
+    await addToCounters(service, now, -1);
     const resetTimes = exceededCounters.map(({ period }) =>
       now
         .startOf(period)
