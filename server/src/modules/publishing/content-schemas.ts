@@ -186,14 +186,13 @@ const storySchema = createFieldsSchema({
     }),
   );
 
-/** Compiled, like itemFrontMatterSchema, because a directory can hold thousands of items. */
 export const ITEM_SCHEMAS: Record<ItemEntry['type'], z.ZodType<ItemFacts>> = {
-  news: z.compile(createArticleSchema(NEWS_CATEGORIES)),
-  essential: z.compile(createArticleSchema(ESSENTIAL_CATEGORIES)),
-  venue: z.compile(venueSchema),
-  event: z.compile(createEventSchema(EVENT_START_CHECK)),
-  weekend_pick: z.compile(createEventSchema()),
-  history_story: z.compile(storySchema),
+  news: createArticleSchema(NEWS_CATEGORIES),
+  essential: createArticleSchema(ESSENTIAL_CATEGORIES),
+  venue: venueSchema,
+  event: createEventSchema(EVENT_START_CHECK),
+  weekend_pick: createEventSchema(),
+  history_story: storySchema,
 };
 
 const stopSchema = createFieldsSchema({
@@ -246,6 +245,7 @@ const summaryFields = {
   teaser: createTextField(MAX_TEASER_LENGTH),
 };
 
+/** Compiled, because a directory can hold thousands of items. */
 export const itemFrontMatterSchema = z.compile(
   createFieldsSchema({
     ...summaryFields,
