@@ -5,7 +5,6 @@ import { createHttpServices } from '@/services/http/http-services';
 import fixture from './fakeFeed.json';
 
 const FAKE_API_URL = 'https://feed.invalid';
-/** Earlier than any real cursor, so that the real server later sends its whole feed. */
 const CURSOR = new Date(0).toISOString();
 const DATE_FIELDS = ['publishedAt', 'updatedAt', 'startsAt', 'endsAt'];
 
@@ -31,6 +30,7 @@ function serializePage(lang: 'en' | 'de'): string {
     items: fixture.items.map((item) => ({ ...itemDefaults, ...localize(item, lang) })),
     itineraries: fixture.itineraries.map((itinerary) => localize(itinerary, lang)),
     removedIds: [],
+    feedId: 'fake',
     cursor: CURSOR,
     hasMore: false,
   };

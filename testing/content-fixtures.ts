@@ -27,6 +27,7 @@ export function createFeedPage(overrides = {}) {
     items: [],
     itineraries: [],
     removedIds: [],
+    feedId: 'sample-feed',
     cursor: '2027-01-10T09:00:00.000Z',
     hasMore: false,
     ...overrides,

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { resetSettings } from '@/features/settings/settings-store';
 import { hideToast } from '@/ui/toast';
@@ -41,6 +42,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // React Native's spy on performance.now, that takes a quarter of a test's time.
 Error.stackTraceLimit = 20;
 performance.now = () => Date.now();
+
+// React Native's mock reports text at 200%.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 5000 });
 

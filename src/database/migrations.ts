@@ -22,7 +22,11 @@ export const MIGRATIONS = [
     itinerary_json TEXT NOT NULL,
     PRIMARY KEY (feed_lang, id)
   );
-  CREATE TABLE feed_cursors (feed_lang TEXT PRIMARY KEY, cursor TEXT NOT NULL);
+  CREATE TABLE feed_cursors (
+    feed_lang TEXT PRIMARY KEY,
+    feed_id TEXT NOT NULL,
+    cursor TEXT NOT NULL
+  );
   CREATE TABLE read_articles (id TEXT PRIMARY KEY);
 
   CREATE TABLE saved_places (

@@ -10,13 +10,31 @@ import {
   useTestFeed,
 } from '../support/test-content.ts';
 
-const { app, getJson, publish, getPage, getItem } = useTestFeed();
+const { app, runCli, getJson, publish, getPage, getItem } = useTestFeed();
 
 it('answers an empty feed with a cursor that the next request can use', async () => {
   const { cursor } = await getPage();
   await publish(createItem('news/first'));
 
   expect((await getPage({ since: cursor })).items).toHaveLength(1);
+});
+
+it('keeps its feedId while items are published', async () => {
+  await publish(createItem('news/first'));
+  const { feedId } = await getPage();
+
+  await publish({ ...createItem('news/first'), ...createItem('news/second') });
+
+  expect((await getPage()).feedId).toBe(feedId);
+});
+
+it('has another feedId after a reset, also in an empty delta', async () => {
+  await publish(createItem('news/first'));
+  const { feedId, cursor } = await getPage();
+
+  await runCli('reset-feed', []);
+
+  expect((await getPage({ since: cursor })).feedId).not.toBe(feedId);
 });
 
 it('sends pages that match the API schema', async () => {
@@ -44,11 +62,18 @@ it('sends the other language when the requested one is missing', async () => {
 
 it('keeps the cursor when nothing has changed', async () => {
   await publish(createItem('news/first'));
-  const { cursor } = await getPage();
+  const { feedId, cursor } = await getPage();
 
   const page = await getPage({ since: cursor });
 
-  expect(page).toEqual({ items: [], itineraries: [], removedIds: [], cursor, hasMore: false });
+  expect(page).toEqual({
+    items: [],
+    itineraries: [],
+    removedIds: [],
+    feedId,
+    cursor,
+    hasMore: false,
+  });
 });
 
 it('splits 501 changes into pages of 500 and 1', async () => {

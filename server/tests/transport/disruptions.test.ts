@@ -166,8 +166,8 @@ describe('disruption', () => {
       validFrom: '2027-01-11T05:00:00.000Z',
       validUntil: '2027-01-12T00:30:00.000Z',
       lines: [
-        { name: 'S5', product: 'suburban', color: '#EB7405' },
-        { name: 'S7', product: 'suburban', color: '#816DA6' },
+        { name: 'S5', product: 'suburban', color: '#EB7405', operator: 'S-Bahn Berlin GmbH' },
+        { name: 'S7', product: 'suburban', color: '#816DA6', operator: 'S-Bahn Berlin GmbH' },
       ],
       stops: [{ stopId: ZOO, name: 'Zoologischer Garten', lat: 52.5069, lng: 13.3327 }],
     });

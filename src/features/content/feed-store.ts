@@ -19,6 +19,8 @@ const KNOWN_TYPES: ContentType[] = [
   'weekend_pick',
 ];
 
+type FeedPosition = Pick<FeedPage, 'feedId' | 'cursor'>;
+
 const FEED_TABLES = ['content_items', 'content_details', 'curated_itineraries'];
 
 /** Keeps the last version of each saved item among `ids`, with any corrections since it was saved. */
@@ -69,7 +71,27 @@ async function insertRecords(executor: SqlExecutor, lang: Language, page: FeedPa
   );
 }
 
-/** Stores a page and its cursor together, or neither. */
+export async function getFeedPosition(
+  executor: SqlExecutor,
+  lang: Language,
+): Promise<FeedPosition | undefined> {
+  const [position] = await executor.getAll<FeedPosition>(
+    'SELECT feed_id AS feedId, cursor FROM feed_cursors WHERE feed_lang = ?',
+    [lang],
+  );
+  return position;
+}
+
+async function getStoredIds(executor: SqlExecutor, lang: Language): Promise<string[]> {
+  const rows = await executor.getAll<{ id: string }>(
+    `SELECT id FROM content_items WHERE feed_lang = ?
+     UNION SELECT id FROM curated_itineraries WHERE feed_lang = ?`,
+    [lang, lang],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Stores a page and its cursor together, or neither. Another feed's page replaces all records. */
 export function storeFeedPage(
   database: LocalDatabase,
   lang: Language,
@@ -77,27 +99,21 @@ export function storeFeedPage(
 ): Promise<void> {
   const changedIds = [...page.items, ...page.itineraries].map((record) => record.id);
   return database.transaction(async (executor) => {
-    await unlistSavedItems(executor, lang, page.removedIds);
-    await deleteRecords(executor, lang, [...page.removedIds, ...changedIds]);
+    const isSameFeed = (await getFeedPosition(executor, lang))?.feedId === page.feedId;
+    const removedIds = [
+      ...page.removedIds,
+      ...(isSameFeed ? [] : await getStoredIds(executor, lang)),
+    ];
+    await unlistSavedItems(executor, lang, removedIds);
+    await deleteRecords(executor, lang, [...removedIds, ...changedIds]);
     await insertRecords(executor, lang, page);
     await markSavedItemsListed(executor, changedIds);
     await executor.run('DELETE FROM read_articles WHERE id IN (SELECT value FROM json_each(?))', [
       JSON.stringify(page.removedIds),
     ]);
-    await executor.run('INSERT OR REPLACE INTO feed_cursors (feed_lang, cursor) VALUES (?, ?)', [
-      lang,
-      page.cursor,
-    ]);
+    await executor.run(
+      'INSERT OR REPLACE INTO feed_cursors (feed_lang, feed_id, cursor) VALUES (?, ?, ?)',
+      [lang, page.feedId, page.cursor],
+    );
   });
-}
-
-export async function getFeedCursor(
-  database: LocalDatabase,
-  lang: Language,
-): Promise<string | undefined> {
-  const [row] = await database.getAll<{ cursor: string }>(
-    'SELECT cursor FROM feed_cursors WHERE feed_lang = ?',
-    [lang],
-  );
-  return row?.cursor;
 }

@@ -6,7 +6,7 @@ import { openLocalDatabase } from '@/database/local-database';
 import { MIGRATIONS } from '@/database/migrations';
 
 import { getContentDetail, getContentSummaries, getCuratedItineraries } from './content-store';
-import { getFeedCursor, storeFeedPage } from './feed-store';
+import { getFeedPosition, storeFeedPage } from './feed-store';
 import { isSyncDue, syncLanguage } from './feed-sync';
 
 const LANGUAGES = ['en', 'de'];
@@ -93,7 +93,7 @@ it('reads no body for a list', async () => {
   expect(rows).not.toContain('The body');
 });
 
-describe('random publishing and interrupted syncs', () => {
+describe('random publishing, restored backups and interrupted syncs', () => {
   const PAGE_SIZE = 2;
   const IDS = ['a', 'b', 'c', 'd', 'e', 'f'];
 
@@ -108,7 +108,7 @@ describe('random publishing and interrupted syncs', () => {
       lang: langArbitrary,
       text: textArbitrary,
     }),
-    fc.record({ kind: fc.constant('remove'), id: idArbitrary }),
+    fc.record({ kind: fc.constantFrom('remove', 'remove', 'restore'), id: idArbitrary }),
     fc.record({
       kind: fc.constant('sync'),
       lang: langArbitrary,
@@ -121,6 +121,7 @@ describe('random publishing and interrupted syncs', () => {
   function createServer() {
     const rows = new Map();
     let clock = 0;
+    let feedId = 0;
 
     function localize({ id, type, texts }, feedLang) {
       const lang = feedLang in texts ? feedLang : Object.keys(texts)[0];
@@ -131,6 +132,12 @@ describe('random publishing and interrupted syncs', () => {
 
     return {
       apply({ kind, id, type, lang, text }) {
+        // A restored backup lacks the record, and has no tombstone for it.
+        if (kind === 'restore') {
+          rows.delete(id);
+          feedId++;
+          return;
+        }
         const keptTexts = kind === 'translate' ? rows.get(id)?.texts : undefined;
         const texts = kind === 'remove' ? undefined : { ...keptTexts, [lang]: text };
         rows.delete(id);
@@ -149,6 +156,7 @@ describe('random publishing and interrupted syncs', () => {
           items: records.filter(({ type }) => type !== 'itinerary').map(createContentItem),
           itineraries: records.filter(({ type }) => type === 'itinerary'),
           removedIds: pageRows.filter((row) => !row.texts).map((row) => row.id),
+          feedId: String(feedId),
           cursor: String(pageRows.at(-1)?.time ?? since),
           hasMore: changedRows.length > PAGE_SIZE,
         };
@@ -218,6 +226,6 @@ describe('random publishing and interrupted syncs', () => {
       { lang: 'en', fault: 'abort', faultStep: 0 },
     );
 
-    expect(await getFeedCursor(database, 'en')).toBeUndefined();
+    expect(await getFeedPosition(database, 'en')).toBeUndefined();
   });
 });

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/lib/berlin-time';
 import type { FeedService } from '@/services/feed-service';
 
 import { getContentSummaries } from './content-store';
-import { getFeedCursor, storeFeedPage } from './feed-store';
+import { getFeedPosition, storeFeedPage } from './feed-store';
 
 const MIN_SYNC_INTERVAL_MS = 10 * MINUTE_MS;
 
@@ -36,11 +36,15 @@ export async function syncLanguage(
   let hasChanged = false;
   try {
     while (hasMore) {
-      const page = await feed.getPage({ lang, since: await getFeedCursor(database, lang) }, signal);
+      const position = await getFeedPosition(database, lang);
+      const delta = await feed.getPage({ lang, since: position?.cursor }, signal);
+      // After the server's database was restored or rebuilt, the cursor no longer applies.
+      const isReset = position !== undefined && delta.feedId !== position.feedId;
+      const page = isReset ? await feed.getPage({ lang }, signal) : delta;
       if (signal.aborted) throw new Error(`The sync of language "${lang}" was cancelled`);
       await storeFeedPage(database, lang, page);
       hasMore = page.hasMore;
-      hasChanged ||= hasChanges(page);
+      hasChanged ||= isReset || hasChanges(page);
     }
   } finally {
     if (hasChanged) await onChanged();

@@ -48,7 +48,7 @@ export function useSavedEntries(): SavedEntry[] | undefined {
     const item = feedItems.get(snapshot.item.id) ?? snapshot.item;
     return {
       id,
-      isListed,
+      isListed: isListed || feedItems.has(item.id),
       item,
       name: item.title,
       categoryLabel: getTaxonomyLabel(item.category),

@@ -89,6 +89,22 @@ it('keeps a correction that arrived before the removal', async () => {
   ).toBeVisible();
 });
 
+it.each([
+  ['marks a place that a rebuilt feed lacks', [], /City Gate.*No longer listed/],
+  [
+    'keeps a place listed that a rebuilt feed has',
+    [GATE.item],
+    /City Gate, Historic place, Mitte$/,
+  ],
+])('%s', async (_description, items, name) => {
+  const pages = [createFeedPage({ items: [GATE.item], hasMore: true })];
+  const getPage = async () => pages.shift() ?? createFeedPage({ items, feedId: 'rebuilt-feed' });
+
+  await renderSavedPlaces([GATE], { feed: { getPage } });
+
+  expect(await screen.findByRole('button', { name })).toBeVisible();
+});
+
 it('filters by category', async () => {
   await renderSavedPlaces([GATE, PHARMACY]);
 

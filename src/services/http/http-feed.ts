@@ -8,6 +8,7 @@ import type { SendRequest } from './api-client';
 function isFeedPage(page: Partial<FeedPage> | null): boolean {
   return (
     typeof page?.cursor === 'string' &&
+    typeof page.feedId === 'string' &&
     [page.items, page.itineraries, page.removedIds].every(Array.isArray)
   );
 }

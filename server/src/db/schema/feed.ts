@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { index, json, pgTable, smallint, text, timestamp, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  index,
+  json,
+  pgTable,
+  smallint,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import type { RecordKind, RecordVersion } from '../../modules/feed/feed-schemas.ts';
 
@@ -27,5 +36,7 @@ export const feedRecords = pgTable(
 /** One row, which holds the latest `updatedAt` and serialises all writers of the feed. */
 export const feedClock = pgTable('feed_clock', {
   id: smallint().primaryKey(),
+  /** A client that sees another value downloads the whole feed again. */
+  feedId: uuid().notNull().defaultRandom(),
   lastUpdatedAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
 });

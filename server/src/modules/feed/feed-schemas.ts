@@ -83,6 +83,9 @@ export const feedPageSchema = z
     items: z.array(contentItemSchema),
     itineraries: z.array(curatedItinerarySchema),
     removedIds: z.array(z.string()),
+    feedId: z
+      .string()
+      .openapi({ description: 'When it changes, a client starts again without `since`' }),
     cursor: instantSchema.openapi({ description: 'The next value of `since`' }),
     hasMore: z.boolean(),
   })

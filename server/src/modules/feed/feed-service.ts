@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { and, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.ts';
-import { feedRecords } from '../../db/schema/feed.ts';
+import { feedClock, feedRecords } from '../../db/schema/feed.ts';
 import type { Language } from '../../lib/languages.ts';
 import type { FeedPage, ItemVersion, ItineraryVersion, RecordVersion } from './feed-schemas.ts';
 
 const PAGE_SIZE = 500;
+const EMPTY_FEED_ID = 'empty';
 const INITIAL_CURSOR = new Date(0).toISOString();
 
 /**
@@ -18,7 +21,7 @@ function getPageCondition(since: string | undefined): SQL | undefined {
   return or(isNotNull(feedRecords.hash), isNewestRow);
 }
 
-/** Reads with a single statement, so that the page and its cursor come from one snapshot. */
+/** Reads the records with a single statement, so that the page and its cursor come from one snapshot. */
 export async function getFeedPage(
   database: Database,
   since: string | undefined,
@@ -26,17 +29,22 @@ export async function getFeedPage(
 ): Promise<FeedPage> {
   const { id, kind, updatedAt, en, de } = feedRecords;
   const version = sql<RecordVersion | null>`coalesce(${feedRecords[language]}, ${en}, ${de})`;
-  const rows = await database
+  const rowQuery = database
     .select({ id, kind, updatedAt, version })
     .from(feedRecords)
     .where(getPageCondition(since))
     .orderBy(updatedAt)
     .limit(PAGE_SIZE + 1);
+  const [rows, [clock]] = await Promise.all([
+    rowQuery,
+    database.select({ feedId: feedClock.feedId }).from(feedClock),
+  ]);
 
   const page: FeedPage = {
     items: [],
     itineraries: [],
     removedIds: [],
+    feedId: clock?.feedId ?? EMPTY_FEED_ID,
     cursor: since ?? INITIAL_CURSOR,
     hasMore: rows.length > PAGE_SIZE,
   };
@@ -64,4 +72,9 @@ export async function getPublicationDates(
     .from(feedRecords)
     .where(and(eq(feedRecords.origin, origin), isNotNull(hash)));
   return new Map(rows.map((row) => [row.id, new Date(row.publishedAt)]));
+}
+
+/** Makes every client download the feed again, and drop the records that it no longer has. */
+export async function renewFeedId(database: Database): Promise<void> {
+  await database.update(feedClock).set({ feedId: randomUUID() });
 }

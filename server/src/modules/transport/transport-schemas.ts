@@ -114,7 +114,7 @@ const disruptionSchema = z
     text: z.string(),
     validFrom: instantSchema.optional(),
     validUntil: instantSchema.optional().openapi({ description: 'Absent if open-ended' }),
-    lines: z.array(lineSchema),
+    lines: z.array(lineSchema.extend({ operator: z.string().optional() }).openapi('OperatedLine')),
     stops: z.array(stopLocationSchema),
   })
   .openapi('Disruption');

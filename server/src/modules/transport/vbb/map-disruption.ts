@@ -42,7 +42,10 @@ function mapValidity(
 /** Undefined for a message that is inactive, or only about long-distance trains or far stops. */
 export function mapDisruption(message: VbbMessage, now: number): Disruption | undefined {
   const products = message.affectedProduct;
-  const lines = products.flatMap((product) => mapLine(product) ?? []);
+  const lines = products.flatMap((product) => {
+    const line = mapLine(product);
+    return line ? [{ ...line, operator: product.operator }] : [];
+  });
   const stops = (message.affectedStops?.StopLocation ?? []).flatMap(
     (location) => mapStopLocation(location) ?? [],
   );

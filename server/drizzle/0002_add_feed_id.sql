@@ -1,0 +1,1 @@
+ALTER TABLE "feed_clock" ADD COLUMN "feed_id" uuid DEFAULT gen_random_uuid() NOT NULL;
