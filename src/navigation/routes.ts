@@ -61,7 +61,7 @@ export type StackRoutes = {
 
 /** Cover the tab bar, and draw their own header above a map or an image. */
 export type FullScreenRoutes = {
-  /** `source` is absent for a saved plan. */
+  /** `receivedAt` is absent for a saved plan. */
   JourneyDetail: { plan: JourneyPlan; receivedAt?: number };
   /** A venue, event or weekend pick. */
   PlaceDetail: { id: string };

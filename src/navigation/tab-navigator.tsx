@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeedSync } from '@/features/content/use-feed-sync';
-import { useRailNetwork } from '@/features/stations/station-queries';
+import { useRailNetwork } from '@/features/stations/use-rail-network';
 import { useStrings } from '@/i18n/i18n';
 import { Icon, type IconName } from '@/ui/icon';
 import { FONTS, useTheme } from '@/ui/theme';

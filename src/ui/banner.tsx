@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Box, Text, type BoxProps } from './primitives';
+import { useTheme } from './theme';
 
 const BANNER_COLORS = {
   neutral: { background: 'surfaceMuted', foreground: 'textMuted' },
@@ -28,6 +30,8 @@ export function Banner({
   ...props
 }: Props): ReactNode {
   const { background, foreground } = BANNER_COLORS[tone];
+  const titleLineHeight =
+    useTheme().textVariants.controlStrong.lineHeight * useWindowDimensions().fontScale;
   return (
     <Box
       flexDirection="row"
@@ -38,7 +42,9 @@ export function Banner({
       backgroundColor={background}
       {...props}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      <Box height={titleLineHeight} justifyContent="center">
+        <Icon name={icon} size={20} color={foreground} />
+      </Box>
       <Box flex={1} alignItems="flex-start">
         <Text variant="controlStrong">{title}</Text>
         {message ? <Text variant="caption">{message}</Text> : null}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Box, Text } from './primitives';
@@ -8,10 +9,11 @@ type Props = { icon: IconName; text: string; color?: ThemeColor; numberOfLines?:
 
 /** A caption with a leading icon. */
 export function IconText({ icon, text, color = 'textMuted', numberOfLines }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Box flexDirection="row" gap="xs" flexShrink={1}>
-      <Box paddingTop="xxs">
-        <Icon name={icon} size={15} color={color} />
+      <Box style={{ paddingTop: 2 * fontScale }}>
+        <Icon name={icon} size={15 * fontScale} color={color} />
       </Box>
       <Text variant="caption" color={color} flexShrink={1} numberOfLines={numberOfLines}>
         {text}

@@ -2,12 +2,17 @@ import { createBox, createText } from '@shopify/restyle';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Theme } from './theme';
+import { MAX_FONT_SCALES, type Theme } from './theme';
 
 export const Box = createBox<Theme>();
-export const Text = createText<Theme>();
+const ThemedText = createText<Theme>();
 
 export type BoxProps = ComponentProps<typeof Box>;
+
+export function Text(props: ComponentProps<typeof ThemedText>): ReactNode {
+  const maxScale = typeof props.variant === 'string' ? MAX_FONT_SCALES[props.variant] : undefined;
+  return <ThemedText maxFontSizeMultiplier={maxScale} {...props} />;
+}
 
 export function Row(props: BoxProps): ReactNode {
   return <Box flexDirection="row" alignItems="center" {...props} />;

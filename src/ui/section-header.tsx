@@ -12,7 +12,7 @@ type Props = BoxProps & {
 export function SectionHeader({ title, action, ...props }: Props): ReactNode {
   return (
     <Row minHeight={MIN_TOUCH_SIZE} justifyContent="space-between" gap="m" {...props}>
-      <Text variant="sectionLabel" role="heading" flexShrink={1}>
+      <Text variant="sectionLabel" role="heading" flexShrink={1} paddingVertical="s">
         {title}
       </Text>
       {action && <Button variant="text" size="small" justifyContent="flex-end" {...action} />}

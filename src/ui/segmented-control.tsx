@@ -40,7 +40,6 @@ export function SegmentedControl<Value>({
             flex={segment.icon ? undefined : 1}
             alignItems="center"
             justifyContent="center"
-            paddingHorizontal="xs"
             borderRadius="control"
             borderWidth={3}
             borderColor="surfaceMuted"

@@ -94,7 +94,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <Row paddingLeft="l" paddingRight="xs" justifyContent="space-between">
-            <Text variant="headerTitle" role="heading" flexShrink={1}>
+            <Text variant="headerTitle" role="heading" flexShrink={1} paddingVertical="s">
               {title}
             </Text>
             <IconButton label={t('close')} icon="close" color="textMuted" onPress={onClose} />

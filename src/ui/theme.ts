@@ -118,6 +118,15 @@ export const lightTheme = createTheme({
 export type Theme = typeof lightTheme;
 export type ThemeColor = keyof Theme['colors'];
 
+/** As in the system's own text styles, large type grows less than body text, so that words fit. */
+export const MAX_FONT_SCALES: Partial<Record<keyof Theme['textVariants'], number>> = {
+  screenTitle: 1.5,
+  pageHeadline: 1.5,
+  heading: 1.6,
+  cardHeadline: 1.6,
+  listHeadline: 1.8,
+};
+
 export const darkTheme: Theme = { ...lightTheme, scheme: 'dark', colors: darkColors };
 
 /** For controls and cards that float above a map or an image. */

@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Touchable } from '@/ui/touchable';
 
 import { LanguageTag, useLanguageLabel } from './language-tag';
-import { Poster } from './poster';
+import { Poster, Thumbnail } from './poster';
 
 const THUMBNAIL_SIZE = 76;
 const LEAD_ASPECT_RATIO = 16 / 9;
@@ -67,16 +67,7 @@ export function ArticleRow(props: Props): ReactNode {
             </Text>
           ) : null}
         </Box>
-        {image && !isLead && (
-          <Poster
-            {...posterProps}
-            size="thumbnail"
-            width={THUMBNAIL_SIZE}
-            height={THUMBNAIL_SIZE}
-            marginTop="xs"
-            borderRadius="control"
-          />
-        )}
+        {image && !isLead && <Thumbnail {...posterProps} width={THUMBNAIL_SIZE} marginTop="xs" />}
       </Row>
       <Row flexWrap="wrap" columnGap="s" rowGap="xs">
         {caption ? (

@@ -7,9 +7,9 @@ import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Touchable } from '@/ui/touchable';
 
 import { getDistrictName, useTaxonomyLabel } from './content-labels';
-import type { ContentSummary } from './content-summary';
+import { getItemType, type ContentSummary } from './content-summary';
 import { LanguageTag, useLanguageLabel } from './language-tag';
-import { Poster } from './poster';
+import { Thumbnail } from './poster';
 import {
   formatScheduleLine,
   ScheduleText,
@@ -42,7 +42,7 @@ export function ContentRow({
   const describeSchedule = useDescribeSchedule();
   const languageLabel = useLanguageLabel(item.lang);
 
-  const kicker = joinParts([getLabel(item.subcategory ?? item.category), item.year?.toString()]);
+  const kicker = joinParts([getLabel(getItemType(item)), item.year?.toString()]);
   const schedule = scheduleLine ?? describeSchedule(item);
   const caption = joinParts([
     getDistrictName(item.district),
@@ -64,14 +64,7 @@ export function ContentRow({
         paddingVertical="s"
         onPress={onPress}
       >
-        <Poster
-          image={item.images[0]}
-          category={item.category}
-          size="thumbnail"
-          width={THUMBNAIL_SIZE}
-          height={THUMBNAIL_SIZE}
-          borderRadius="control"
-        />
+        <Thumbnail image={item.images[0]} category={item.category} width={THUMBNAIL_SIZE} />
         <Box flex={1} gap="xxs">
           <Text variant="kicker">{kicker}</Text>
           <Text variant="bodyStrong" lineHeight={20}>

@@ -25,3 +25,8 @@ export function splitContentItem(item: ContentItem): {
     detail: { id: item.id, body, nearestStations, sources },
   };
 }
+
+/** The most specific label of an item, such as "cinema" rather than "culture". */
+export function getItemType(item: ContentSummary): string {
+  return item.subcategory ?? item.category;
+}

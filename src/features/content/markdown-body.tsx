@@ -52,6 +52,7 @@ function createStyles({ colors, spacing, textVariants }: Theme): Record<string, 
   return {
     body: { ...textVariants.article, fontFamily: FONTS.regular, color: colors.text },
     paragraph: { marginTop: 0, marginBottom: spacing.l },
+    textgroup: { flexShrink: 1 },
     heading1: heading,
     heading2: heading,
     heading3: { ...heading, ...textVariants.listHeadline },

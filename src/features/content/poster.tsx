@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { ContentImage } from '@/api/types';
 import { useServices } from '@/services/services';
 import { Box, type BoxProps } from '@/ui/primitives';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { getFallbackPoster } from './fallback-posters';
 
@@ -42,4 +43,12 @@ export function Poster({ image, category, size, children, ...boxProps }: Props):
       {children}
     </Box>
   );
+}
+
+type ThumbnailProps = Omit<Props, 'size'> & { width: number };
+
+/** A square image beside a row's text. Large text takes its room. */
+export function Thumbnail(props: ThumbnailProps): ReactNode {
+  if (useIsLargeText()) return null;
+  return <Poster size="thumbnail" height={props.width} borderRadius="control" {...props} />;
 }

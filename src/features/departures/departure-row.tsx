@@ -17,6 +17,7 @@ import { Box, Row, Text } from '@/ui/primitives';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Tag } from '@/ui/tag';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { Countdown, DirectionText } from './departure-parts';
 import { getNeighbouringStopName } from './departure-rules';
@@ -81,6 +82,7 @@ export function DepartureRow(props: Props): ReactNode {
   const tLine = useStrings(lineStrings);
   const tLive = useStrings(liveDataStrings);
   const platform = useFormatPlatform()(departure);
+  const isLargeText = useIsLargeText();
   const summary = useDepartureLabel(departure);
   const stopName = getNeighbouringStopName(departure, stationName);
   const stop = stopName && t('fromStop', { stop: stopName });
@@ -108,8 +110,8 @@ export function DepartureRow(props: Props): ReactNode {
         onPress={onOpenTrip}
       >
         <Box>
-          <Row gap="s" minHeight={28}>
-            <Box flex={1}>
+          <Row columnGap="s" minHeight={28} flexWrap={isLargeText ? 'wrap' : 'nowrap'}>
+            <Box flex={1} minWidth={isLargeText ? '100%' : 0}>
               <DirectionText departure={departure} variant="bodyStrong" />
             </Box>
             {departure.cancelled ? (

@@ -15,6 +15,7 @@ import { Icon } from '@/ui/icon';
 import { IconText } from '@/ui/icon-text';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { Countdown, DirectionText } from './departure-parts';
 import { getDepartureKey, getUpcomingDepartures } from './departure-rules';
@@ -30,6 +31,7 @@ function CompactRow({ departure }: { departure: Departure }): ReactNode {
   const tLine = useStrings(lineStrings);
   const tLive = useStrings(liveDataStrings);
   const formatDelay = useFormatDelay();
+  const isLargeText = useIsLargeText();
   const delay = getDelay(departure.delaySeconds);
   const caption = joinParts([
     departure.replacedProduct && tLine('replacementBus'),
@@ -40,12 +42,14 @@ function CompactRow({ departure }: { departure: Departure }): ReactNode {
       accessible
       role="group"
       aria-label={useDepartureLabel(departure)}
-      gap="s"
+      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+      justifyContent="flex-end"
+      columnGap="s"
       minHeight={ROW_HEIGHT}
       paddingVertical="xxs"
     >
       <LineBadge line={getVehicleLine(departure)} size="small" />
-      <Box flex={1} paddingLeft="xs">
+      <Box flex={1} minWidth={isLargeText ? '70%' : 0} paddingLeft="xs">
         <DirectionText departure={departure} />
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Box>

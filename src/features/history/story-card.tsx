@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getDistanceFromUser } from '@/features/content/content-distance';
 import type { ContentSummary } from '@/features/content/content-summary';
 import { LanguageTag, useLanguageLabel } from '@/features/content/language-tag';
-import { Poster } from '@/features/content/poster';
+import { Poster, Thumbnail } from '@/features/content/poster';
 import { useLocation } from '@/features/location/use-location';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDistance, joinParts } from '@/lib/format';
@@ -49,18 +49,9 @@ export function StoryCard({ story, isFeatured, prefix, onPress }: Props): ReactN
       alignItems={isFeatured ? 'stretch' : 'center'}
       onPress={onPress}
     >
-      {isFeatured ? (
-        <Poster {...posterProps} size="full" aspectRatio={5 / 3} />
-      ) : (
-        <Poster
-          {...posterProps}
-          size="thumbnail"
-          width={THUMBNAIL_SIZE}
-          height={THUMBNAIL_SIZE}
-          margin="s"
-          marginRight="none"
-          borderRadius="control"
-        />
+      {isFeatured && <Poster {...posterProps} size="full" aspectRatio={5 / 3} />}
+      {!isFeatured && (
+        <Thumbnail {...posterProps} width={THUMBNAIL_SIZE} margin="s" marginRight="none" />
       )}
       <Box
         flexShrink={1}

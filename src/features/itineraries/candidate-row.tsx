@@ -7,6 +7,7 @@ import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { Box, Text } from '@/ui/primitives';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { itineraryStrings } from './itineraries.i18n';
 import { hasStopAt, type UserStop } from './itinerary';
@@ -24,6 +25,7 @@ type Props = {
 
 export function CandidateRow({ candidate, stops, onPress }: Props): ReactNode {
   const { stop, description, pinStyle, item } = candidate;
+  const isLargeText = useIsLargeText();
   const t = useStrings(itineraryStrings);
   const language = useLanguage();
   const lastStop = stops.at(-1);
@@ -44,7 +46,7 @@ export function CandidateRow({ candidate, stops, onPress }: Props): ReactNode {
       {item ? (
         <StopThumbnail image={item.images[0]} category={item.category} size={THUMBNAIL_SIZE} />
       ) : (
-        <IconTile {...pinStyle} size={THUMBNAIL_SIZE} />
+        !isLargeText && <IconTile {...pinStyle} size={THUMBNAIL_SIZE} />
       )}
       <Box flex={1}>
         <Text variant="bodyStrong">{stop.name}</Text>

@@ -1,10 +1,9 @@
 import { getDistrictName, useTaxonomyLabel } from '@/features/content/content-labels';
 import { getContentPinStyle, type PinStyle } from '@/features/content/content-pins';
 import { useContentSummaries } from '@/features/content/content-queries';
-import type { ContentSummary } from '@/features/content/content-summary';
+import { getItemType, type ContentSummary } from '@/features/content/content-summary';
 import { hasEnded } from '@/features/content/schedule';
 import type { EndpointMatch } from '@/features/journeys/use-endpoint-search';
-import { getItemType } from '@/features/listings/filters';
 import { useSavedEntries, type SavedEntry } from '@/features/saved-places/saved-entries';
 import { useContentSearch } from '@/features/search/use-content-search';
 import { useStrings } from '@/i18n/i18n';

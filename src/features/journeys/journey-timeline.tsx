@@ -12,6 +12,7 @@ import { joinParts } from '@/lib/format';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Tag } from '@/ui/tag';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import type { JourneyPlan } from './endpoint';
 import { getJourneySteps, type JourneyStep } from './journey-steps';
@@ -52,6 +53,21 @@ function Track({ next }: { next: JourneyStep['next'] }): ReactNode {
   );
 }
 
+function StepTime({ step }: { step: JourneyStep }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Text
+      variant="bodyStrong"
+      fontSize={15}
+      minWidth={TIME_COLUMN_WIDTH * fontScale}
+      color={getDelay(step.delaySeconds)?.color ?? 'text'}
+      textDecorationLine={step.cancelled ? 'line-through' : 'none'}
+    >
+      {formatClock(step.when)}
+    </Text>
+  );
+}
+
 function StepHeading({ step }: { step: JourneyStep }): ReactNode {
   const t = useStrings(journeyStrings);
   const tLive = useStrings(liveDataStrings);
@@ -81,7 +97,7 @@ type Props = { plan: JourneyPlan; onFocusLeg: (leg: Leg) => void; onOpenLine: (l
 export function JourneyTimeline({ plan, onFocusLeg, onOpenLine }: Props): ReactNode {
   const t = useStrings(journeyStrings);
   const formatLeg = useFormatLeg();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { legs } = plan.journey;
 
   function renderSegment(next: JourneyStep['next']): ReactNode {
@@ -119,17 +135,10 @@ export function JourneyTimeline({ plan, onFocusLeg, onOpenLine }: Props): ReactN
 
   return getJourneySteps(plan).map((step, index) => (
     <Box key={index} flexDirection="row" gap="m">
-      <Text
-        variant="bodyStrong"
-        fontSize={15}
-        minWidth={TIME_COLUMN_WIDTH * fontScale}
-        color={getDelay(step.delaySeconds)?.color ?? 'text'}
-        textDecorationLine={step.cancelled ? 'line-through' : 'none'}
-      >
-        {formatClock(step.when)}
-      </Text>
+      {!isLargeText && <StepTime step={step} />}
       <Track next={step.next} />
       <Box flex={1}>
+        {isLargeText && <StepTime step={step} />}
         <StepHeading step={step} />
         {renderSegment(step.next)}
       </Box>

@@ -4,6 +4,7 @@ import { useStrings } from '@/i18n/i18n';
 import { Icon } from '@/ui/icon';
 import { CARD_PROPS, Row, Text } from '@/ui/primitives';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import type { Endpoint } from './endpoint';
 import { plannerStrings } from './planner.i18n';
@@ -13,9 +14,10 @@ type Props = { onOpen: (endpoint: Endpoint) => void; onSet: (kind: ShortcutKind)
 
 export function ShortcutButtons({ onOpen, onSet }: Props): ReactNode {
   const t = useStrings(plannerStrings);
+  const isLargeText = useIsLargeText();
   const shortcuts = useShortcuts();
   return (
-    <Row gap="s" alignItems="stretch">
+    <Row gap="s" alignItems="stretch" flexWrap="wrap">
       {SHORTCUT_KINDS.map((kind) => {
         const endpoint = shortcuts[kind];
         return (
@@ -23,7 +25,8 @@ export function ShortcutButtons({ onOpen, onSet }: Props): ReactNode {
             {...CARD_PROPS}
             key={kind}
             label={t(endpoint ? 'openShortcut' : 'setShortcut', { name: t(kind) })}
-            flex={1}
+            flexGrow={1}
+            flexBasis={isLargeText ? '100%' : 0}
             flexDirection="row"
             alignItems="center"
             gap="s"

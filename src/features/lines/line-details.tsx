@@ -4,7 +4,7 @@ import type { StopLocation } from '@/api/types';
 import { LineNotices } from '@/features/disruptions/line-notices';
 import { useDisruptions } from '@/features/disruptions/use-disruptions';
 import { TransportSourceNote, UnavailableState } from '@/features/live-data/live-states';
-import { useRailNetwork } from '@/features/stations/station-queries';
+import { useRailNetwork } from '@/features/stations/use-rail-network';
 import { useStrings } from '@/i18n/i18n';
 import { joinParts } from '@/lib/format';
 import { Box, Row, Text } from '@/ui/primitives';

@@ -12,6 +12,7 @@ import { Box, Card, Row, Text } from '@/ui/primitives';
 import { Skeleton, SkeletonBlock } from '@/ui/skeleton';
 import { Tag } from '@/ui/tag';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { lineStrings } from './lines.i18n';
 
@@ -58,6 +59,7 @@ function StopRow({ stop, onPress, ...track }: StopRowProps): ReactNode {
   const tLive = useStrings(liveDataStrings);
   const formatDelay = useFormatDelay();
   const now = useNow();
+  const isLargeText = useIsLargeText();
 
   const when = stop.when ?? stop.plannedWhen;
   const isPassed = hasPassed(stop, now);
@@ -72,6 +74,16 @@ function StopRow({ stop, onPress, ...track }: StopRowProps): ReactNode {
     isPassed && t('passed'),
     track.isBoarding && t('yourStop'),
   ];
+  const time = when ? (
+    <Text
+      variant="controlStrong"
+      minWidth={isLargeText ? '100%' : 40}
+      color={delay?.color ?? color}
+      textDecorationLine={textDecorationLine}
+    >
+      {formatClock(when)}
+    </Text>
+  ) : null;
 
   return (
     <Touchable
@@ -83,16 +95,7 @@ function StopRow({ stop, onPress, ...track }: StopRowProps): ReactNode {
       backgroundColor={track.isBoarding ? 'accentSurface' : 'transparent'}
       onPress={onPress}
     >
-      {when ? (
-        <Text
-          variant="controlStrong"
-          minWidth={40}
-          color={delay?.color ?? color}
-          textDecorationLine={textDecorationLine}
-        >
-          {formatClock(when)}
-        </Text>
-      ) : null}
+      {!isLargeText && time}
       <Track {...track} isPassed={isPassed} />
       <Row
         flex={1}
@@ -101,6 +104,7 @@ function StopRow({ stop, onPress, ...track }: StopRowProps): ReactNode {
         columnGap="s"
         paddingVertical="s"
       >
+        {isLargeText && time}
         <Text
           variant={track.isBoarding ? 'bodyStrong' : undefined}
           color={color}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useTaxonomyLabel } from '@/features/content/content-labels';
-import type { ContentSummary } from '@/features/content/content-summary';
+import { getItemType, type ContentSummary } from '@/features/content/content-summary';
 import { DistrictChip } from '@/features/content/district-chip';
 import { useLocation } from '@/features/location/use-location';
 import { commonStrings } from '@/i18n/common.i18n';
@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import type { Option } from '@/ui/option-sheet';
 import { SelectChip } from '@/ui/select-chip';
 
-import { getItemType, type Filters } from './filters';
+import type { Filters } from './filters';
 import { listingsStrings } from './listings.i18n';
 
 const FILTER_TAGS = ['free', 'indoor', 'family'];

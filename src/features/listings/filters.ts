@@ -1,4 +1,4 @@
-import type { ContentSummary } from '@/features/content/content-summary';
+import { getItemType, type ContentSummary } from '@/features/content/content-summary';
 import { getOpeningState } from '@/features/content/schedule';
 import { normalizeText } from '@/lib/normalize-text';
 
@@ -15,10 +15,6 @@ export const NO_FILTERS: Filters = { tags: [], isOpenNow: false, isNearestFirst:
 
 export function hasFilters({ type, district, tags, isOpenNow }: Filters): boolean {
   return type !== undefined || district !== undefined || tags.length > 0 || isOpenNow;
-}
-
-export function getItemType(item: ContentSummary): string {
-  return item.subcategory ?? item.category;
 }
 
 function isOpenAt(item: ContentSummary, instant: number): boolean {

@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { getDistrictName, useTaxonomyLabel } from '@/features/content/content-labels';
+import { getItemType } from '@/features/content/content-summary';
 import { useLanguageLabel } from '@/features/content/language-tag';
 import { PosterCard } from '@/features/content/poster-card';
 import { joinParts } from '@/lib/format';
 import { Carousel } from '@/ui/carousel';
 
-import { getItemType } from './filters';
 import type { ListingRow } from './listing-sections';
 
 const CARD_WIDTH_FRACTION = 0.72;
+const MAX_CARD_WIDTH_FRACTION = 0.86;
 const MAX_CARD_WIDTH = 340;
 
 type CardProps = ListingRow & { width: number; onPress: () => void };
@@ -41,8 +42,9 @@ function ListingCard({ item, scheduleLine, width, onPress }: CardProps): ReactNo
 type Props = { rows: ListingRow[]; onOpen: (id: string) => void };
 
 export function ListingCarousel({ rows, onOpen }: Props): ReactNode {
-  const windowWidth = useWindowDimensions().width;
-  const width = Math.min(Math.round(windowWidth * CARD_WIDTH_FRACTION), MAX_CARD_WIDTH);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const fraction = Math.min(CARD_WIDTH_FRACTION * fontScale, MAX_CARD_WIDTH_FRACTION);
+  const width = Math.min(Math.round(windowWidth * fraction), MAX_CARD_WIDTH);
   return (
     <Carousel cardWidth={width}>
       {rows.map((row) => (

@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { getDistrictName, useTaxonomyLabel } from '@/features/content/content-labels';
+import { getItemType } from '@/features/content/content-summary';
 import { LineBadges } from '@/features/lines/line-badge';
-import { getItemType } from '@/features/listings/filters';
 import { updateSettings, useSettings } from '@/features/settings/settings-store';
 import { useStrings } from '@/i18n/i18n';
 import { joinParts } from '@/lib/format';

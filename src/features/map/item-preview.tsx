@@ -74,12 +74,12 @@ function StationPreview({ item, actions }: Props<MapItemOf<'station'>>): ReactNo
       <Box>
         <NextDepartures station={station} count={DEPARTURE_COUNT} showsSource />
       </Box>
-      <Row gap="s" alignItems="stretch">
+      <Row gap="s" alignItems="stretch" flexWrap="wrap">
         <Button
           label={t('allDepartures')}
           icon="clock-outline"
           size="small"
-          flex={1}
+          flexGrow={1}
           onPress={() => actions.onOpenStation(station)}
         />
         <Button
@@ -87,7 +87,7 @@ function StationPreview({ item, actions }: Props<MapItemOf<'station'>>): ReactNo
           icon="directions"
           variant="secondary"
           size="small"
-          flex={1}
+          flexGrow={1}
           onPress={() => actions.onDirections(station)}
         />
       </Row>
@@ -112,12 +112,12 @@ function DisruptionPreview({ item, actions }: Props<MapItemOf<'disruption'>>): R
           {title}
         </Text>
       ))}
-      <Row gap="s" alignItems="stretch">
+      <Row gap="s" alignItems="stretch" flexWrap="wrap">
         <Button
           label={t('details')}
           icon="alert-outline"
           size="small"
-          flex={1}
+          flexGrow={1}
           onPress={actions.onOpenDisruptions}
         />
         <Button
@@ -125,7 +125,7 @@ function DisruptionPreview({ item, actions }: Props<MapItemOf<'disruption'>>): R
           icon="clock-outline"
           variant="secondary"
           size="small"
-          flex={1}
+          flexGrow={1}
           onPress={() => actions.onOpenStation(item.station)}
         />
       </Row>

@@ -7,6 +7,7 @@ import { useFeedSync } from '@/features/content/use-feed-sync';
 import type { CalendarDay } from '@/lib/berlin-time';
 import { Box, Divider, Text } from '@/ui/primitives';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { ScreenScrollView } from '@/ui/screen';
 import { SourceNote } from '@/ui/source-note';
 
 import { useDayLabel } from './news-labels';
@@ -55,6 +56,9 @@ export function NewsList({ articles, emptyState, onOpen }: Props): ReactNode {
     );
   }
 
+  if (articles.length === 0) {
+    return <ScreenScrollView refreshControl={refreshControl}>{emptyState}</ScreenScrollView>;
+  }
   return (
     <FlashList
       ref={listRef}
@@ -63,8 +67,7 @@ export function NewsList({ articles, emptyState, onOpen }: Props): ReactNode {
       keyExtractor={getEntryKey}
       getItemType={(entry) => entry.kind}
       refreshControl={refreshControl}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={articles.length > 0 ? <SourceNote /> : null}
+      ListFooterComponent={<SourceNote />}
     />
   );
 }

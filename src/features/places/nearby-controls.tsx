@@ -4,6 +4,7 @@ import { useStrings } from '@/i18n/i18n';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Box, Row } from '@/ui/primitives';
 import { SegmentedControl } from '@/ui/segmented-control';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { formatRadius, RADII_METERS, type NearbyFilters } from './nearby-filters';
 import { nearbyStrings } from './nearby.i18n';
@@ -31,9 +32,10 @@ export function CategoryChips({ filters, onChange }: Props): ReactNode {
 
 export function RadiusAndHoursControls({ filters, onChange }: Props): ReactNode {
   const t = useStrings(nearbyStrings);
+  const isLargeText = useIsLargeText();
   return (
     <Row columnGap="s" flexWrap="wrap" paddingHorizontal="l" paddingBottom="xs">
-      <Box flexGrow={1} flexBasis={170}>
+      <Box flexGrow={1} flexBasis={isLargeText ? '100%' : 170}>
         <SegmentedControl
           label={t('radius')}
           segments={RADII_METERS.map((value) => ({ value, label: formatRadius(value) }))}

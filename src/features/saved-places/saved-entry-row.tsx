@@ -10,6 +10,7 @@ import { getDistanceMeters } from '@/lib/geo';
 import { IconTile } from '@/ui/icon-tile';
 import { Box, Row, Text } from '@/ui/primitives';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import type { SavedEntry } from './saved-entries';
 import { savedPlacesStrings } from './saved-places.i18n';
@@ -23,6 +24,7 @@ export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
   const t = useStrings(savedPlacesStrings);
   const language = useLanguage();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { position } = useLocation();
   const distanceMeters = position && entry.position && getDistanceMeters(position, entry.position);
 
@@ -55,7 +57,7 @@ export function SavedEntryRow({ entry, trailing, onPress }: Props): ReactNode {
         paddingVertical="s"
         onPress={onPress}
       >
-        <IconTile {...entry.pinStyle} size={TILE_SIZE} />
+        {!isLargeText && <IconTile {...entry.pinStyle} size={TILE_SIZE} />}
         <Box flex={1} gap="xxs">
           <Text variant="kicker">{entry.categoryLabel}</Text>
           <Text variant="bodyStrong" lineHeight={20}>

@@ -15,8 +15,6 @@ import type { TransportService } from '@/services/transport-service';
 import { useFavourites } from './favourites';
 import { isSameStation } from './station';
 
-export { useRailNetwork } from './use-rail-network';
-
 /** After a move up to this distance, the previous stops stay until the next ones arrive. */
 const MAX_PLACEHOLDER_DISTANCE_METERS = 200;
 

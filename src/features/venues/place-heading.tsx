@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 
 import { getDistanceFromUser } from '@/features/content/content-distance';
 import { getDistrictName, useTaxonomyLabel } from '@/features/content/content-labels';
-import type { ContentSummary } from '@/features/content/content-summary';
+import { getItemType, type ContentSummary } from '@/features/content/content-summary';
 import { LanguageTag } from '@/features/content/language-tag';
 import { useDescribeSchedule } from '@/features/content/schedule-line';
-import { getItemType } from '@/features/listings/filters';
 import { useLocation } from '@/features/location/use-location';
 import { useLanguage, useStrings } from '@/i18n/i18n';
 import { formatDistance, joinParts } from '@/lib/format';
