@@ -1012,7 +1012,7 @@
     address: Markt, 13597 Berlin
     openingHours: We,Sa 09:00-15:00
     tags: [free, outdoor]
-    images: [weekly-market.svg]
+    images: [community-garden.svg]
   en:
     title: Havelland growers' market
     teaser: Vegetables, smoked fish and honey from just beyond the city limits.

@@ -27,12 +27,36 @@ import { useDepartureLabel } from './use-departure-label';
 const REQUESTED_COUNT = 12;
 const ROW_HEIGHT = 32;
 
+function DepartureStatus({ departure }: { departure: Departure }): ReactNode {
+  const tLive = useStrings(liveDataStrings);
+  const formatDelay = useFormatDelay();
+  const delay = getDelay(departure.delaySeconds);
+  if (departure.cancelled) {
+    return (
+      <Text variant="captionStrong" color="danger">
+        {tLive('cancelled')}
+      </Text>
+    );
+  }
+  return (
+    <Row gap="s">
+      {delay && (
+        <Text variant="captionStrong" color={delay.color}>
+          {delay.minutes > 0 ? `+${delay.minutes}` : formatDelay(delay)}
+        </Text>
+      )}
+      {departure.remarks.length > 0 && <Icon name="alert-outline" size={15} color="warning" />}
+      <Box minWidth={44} alignItems="flex-end">
+        <Countdown departure={departure} variant="bodyStrong" />
+      </Box>
+    </Row>
+  );
+}
+
 function CompactRow({ departure }: { departure: Departure }): ReactNode {
   const tLine = useStrings(lineStrings);
   const tLive = useStrings(liveDataStrings);
-  const formatDelay = useFormatDelay();
   const isLargeText = useIsLargeText();
-  const delay = getDelay(departure.delaySeconds);
   const caption = joinParts([
     departure.replacedProduct && tLine('replacementBus'),
     !departure.when && !departure.cancelled && tLive('scheduled'),
@@ -42,34 +66,18 @@ function CompactRow({ departure }: { departure: Departure }): ReactNode {
       accessible
       role="group"
       aria-label={useDepartureLabel(departure)}
-      flexWrap={isLargeText ? 'wrap' : 'nowrap'}
-      justifyContent="flex-end"
-      columnGap="s"
+      alignItems={isLargeText ? 'flex-start' : 'center'}
+      gap="s"
       minHeight={ROW_HEIGHT}
       paddingVertical="xxs"
     >
       <LineBadge line={getVehicleLine(departure)} size="small" />
-      <Box flex={1} minWidth={isLargeText ? '70%' : 0} paddingLeft="xs">
+      <Box flex={1} paddingLeft="xs">
         <DirectionText departure={departure} />
         {caption ? <Text variant="caption">{caption}</Text> : null}
+        {isLargeText && <DepartureStatus departure={departure} />}
       </Box>
-      {departure.cancelled ? (
-        <Text variant="captionStrong" color="danger">
-          {tLive('cancelled')}
-        </Text>
-      ) : (
-        <>
-          {delay && (
-            <Text variant="captionStrong" color={delay.color}>
-              {delay.minutes > 0 ? `+${delay.minutes}` : formatDelay(delay)}
-            </Text>
-          )}
-          {departure.remarks.length > 0 && <Icon name="alert-outline" size={15} color="warning" />}
-          <Box minWidth={44} alignItems="flex-end">
-            <Countdown departure={departure} variant="bodyStrong" />
-          </Box>
-        </>
-      )}
+      {!isLargeText && <DepartureStatus departure={departure} />}
     </Row>
   );
 }
@@ -113,7 +121,7 @@ export function NextDepartures({
     return <IconText icon="map-marker-off-outline" text={t('unknownStopTitle')} />;
   if (board.status === 'unavailable') {
     return (
-      <Row justifyContent="space-between" gap="s">
+      <Row justifyContent="space-between" flexWrap="wrap" columnGap="s">
         <IconText icon="access-point-off" text={tLive('unavailable')} />
         <Button
           variant="text"

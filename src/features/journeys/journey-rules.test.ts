@@ -97,12 +97,15 @@ it('lists an address before stops, and stops before streets', () => {
   expect(kinds).toEqual(['address', 'stop', 'street']);
 });
 
-it('lists a street in Berlin before a stop in a distant town', () => {
-  const distantStop = { ...ALEXANDERPLATZ, name: 'Prenzlau, Alexanderhof', lat: 53.32, lng: 13.9 };
+it.each([
+  ['a distant town', { name: 'Alexanderdorf', lat: 52.16, lng: 13.35 }],
+  ['a neighbouring town', { name: 'Bernau, Alexanderstr.', lat: 52.67, lng: 13.55 }],
+])('lists a street in Berlin before a stop in %s', (_description, overrides) => {
+  const stop = { ...ALEXANDERPLATZ, ...overrides };
 
   const [firstMatch] = mergeMatches(
     'alexander',
-    [distantStop],
+    [stop],
     [{ kind: 'street', name: 'Alexanderstraße' }],
   );
 

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Leg, Stopover } from '@/api/types';
 import type { LineIdentity } from '@/features/lines/line';
@@ -56,6 +57,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
   const language = useLanguage();
   const formatLeg = useFormatLeg();
   const formatDirection = useFormatDirection();
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const stopCount = t('stops', { count: leg.stopovers.length + 1 });
@@ -75,7 +77,7 @@ export function RideDetails({ leg, line, onFocus, onOpenLine }: Props): ReactNod
         <Touchable
           label={t('showLeg', { leg: joinParts([formatLeg(leg), scheduledLabel], ', ') })}
           flexGrow={1}
-          flexBasis={MIN_DIRECTION_WIDTH}
+          flexBasis={MIN_DIRECTION_WIDTH * fontScale}
           justifyContent="center"
           onPress={onFocus}
         >

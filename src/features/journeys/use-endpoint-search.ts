@@ -8,17 +8,19 @@ import { useServices } from '@/services/services';
 
 /** Stops that come before addresses and places, unless the query has a house number. */
 const LEADING_STOP_COUNT = 5;
-/** A street in Berlin comes before a stop of the same name in a distant town. */
-const LEADING_STOP_RADIUS_METERS = 20_000;
+const CITY_RADIUS_METERS = 20_000;
 
 export type EndpointMatch = (Stop & { kind: 'stop' }) | PlaceMatch;
 
-/** Exact names first, then addresses, the best stops, streets and places, and the other stops. */
+/** Outside Berlin, a bus stop's name starts with its town: "Bernau, Karl-Liebknecht-Str." */
+function isInBerlin(stop: Stop): boolean {
+  return getDistanceMeters(stop, CITY_CENTRE) <= CITY_RADIUS_METERS && !stop.name.includes(', ');
+}
+
+/** Exact names first, then addresses, Berlin's best stops, streets and places, and the other stops. */
 export function mergeMatches(query: string, stops: Stop[], places: PlaceMatch[]): EndpointMatch[] {
   const stopMatches = stops.map((stop) => ({ ...stop, kind: 'stop' as const }));
-  const leadingStops = stopMatches
-    .filter((stop) => getDistanceMeters(stop, CITY_CENTRE) <= LEADING_STOP_RADIUS_METERS)
-    .slice(0, LEADING_STOP_COUNT);
+  const leadingStops = stopMatches.filter(isInBerlin).slice(0, LEADING_STOP_COUNT);
   const matches: EndpointMatch[] = [
     ...places.filter((place) => place.kind === 'address'),
     ...leadingStops,

@@ -34,7 +34,7 @@ export function RadiusAndHoursControls({ filters, onChange }: Props): ReactNode 
   const t = useStrings(nearbyStrings);
   const isLargeText = useIsLargeText();
   return (
-    <Row columnGap="s" flexWrap="wrap" paddingHorizontal="l" paddingBottom="xs">
+    <Row gap="s" flexWrap="wrap" paddingHorizontal="l" paddingBottom="xs">
       <Box flexGrow={1} flexBasis={isLargeText ? '100%' : 170}>
         <SegmentedControl
           label={t('radius')}

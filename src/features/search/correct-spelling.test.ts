@@ -13,6 +13,10 @@ const TYPOS = {
     word.slice(0, index) + word.charAt(index + 1) + word[index] + word.slice(index + 2),
 };
 
+it('does not correct a word to one that only ends alike', () => {
+  expect(findCorrections('xylophon', createVocabulary(['saxophone']))).toEqual([]);
+});
+
 it.each([
   ['wrong', 4],
   ['extra', 4],

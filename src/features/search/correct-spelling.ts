@@ -32,6 +32,8 @@ export function findCorrections(term: string, vocabulary: Vocabulary): string[] 
   if (term.length < MIN_TERM_LENGTH || /\d/.test(term)) return [];
   const matches = new Fuse(findCandidates(term, vocabulary), {
     threshold: MAX_ERROR_RATIO,
+    // A match that starts later in a word counts each skipped letter as an error.
+    distance: term.length,
     ignoreFieldNorm: true,
     includeScore: true,
   }).search(term);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Poster } from '@/features/content/poster';
@@ -13,6 +13,9 @@ import { Box, Text } from '@/ui/primitives';
 
 import { onboardingStrings } from './onboarding.i18n';
 
+/** On a shorter screen the poster would push the location explanation out of view. */
+const MIN_HEIGHT_WITH_POSTER = 700;
+
 function completeOnboarding(): void {
   updateSettings({ hasOnboarded: true });
 }
@@ -20,6 +23,8 @@ function completeOnboarding(): void {
 export function OnboardingScreen(): ReactNode {
   const t = useStrings(onboardingStrings);
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const hasPoster = height / fontScale >= MIN_HEIGHT_WITH_POSTER;
   const permission = useLocationPermission();
   const enableLocation = useEnableLocation();
 
@@ -31,15 +36,17 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Box flex={1} style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-        <Box flexGrow={1} padding="l" paddingBottom="s">
-          <Poster
-            image={undefined}
-            category="city"
-            size="full"
-            flexGrow={1}
-            minHeight={96}
-            borderRadius="sheet"
-          />
+        <Box flexGrow={1} justifyContent="center" padding="l" paddingBottom="s">
+          {hasPoster && (
+            <Poster
+              image={undefined}
+              category="city"
+              size="full"
+              flexGrow={1}
+              minHeight={96}
+              borderRadius="sheet"
+            />
+          )}
           <Text variant="kicker" marginTop="l">
             Spreeline
           </Text>

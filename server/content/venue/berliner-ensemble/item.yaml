@@ -5,7 +5,7 @@ lat: 52.52213
 lng: 13.38562
 address: Bertolt-Brecht-Platz 1, 10117 Berlin
 tags: [indoor]
-images: [theatre.svg]
+images: [hamlet-skull.svg]
 sourceName: Berliner Ensemble
 sourceUrl: https://www.berliner-ensemble.de/
 publishedAt: 2027-01-10

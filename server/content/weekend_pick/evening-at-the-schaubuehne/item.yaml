@@ -4,7 +4,7 @@ lat: 52.49866
 lng: 13.30227
 address: Kurfürstendamm 153, 10709 Berlin
 tags: [indoor]
-images: [hamlet-skull.svg]
+images: [theatre.svg]
 linkedPlaceIds: [schaubuehne, schwarzes-cafe]
 sourceName: Schaubühne
 sourceUrl: https://www.schaubuehne.de
