@@ -35,10 +35,12 @@ const darkGerman = {
   viewport: { width: 320, height: 680 },
 } as const;
 
-export default defineConfig({
+export default defineConfig<{ fontScale: number }>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
+  // The simulated timetable follows the real clock, so a row can depart during a test.
+  retries: process.env.CI ? 1 : 0,
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -64,5 +66,10 @@ export default defineConfig({
     { name: 'e2e', testMatch: '*.spec.ts', use: lightEnglish },
     { name: 'light-en', testMatch: '*.screens.ts', use: { ...lightEnglish, deviceScaleFactor: 2 } },
     { name: 'dark-de', testMatch: '*.screens.ts', use: { ...darkGerman, deviceScaleFactor: 2 } },
+    {
+      name: 'large-text',
+      testMatch: '*.screens.ts',
+      use: { ...lightEnglish, locale: 'de-DE', fontScale: 2 },
+    },
   ],
 });

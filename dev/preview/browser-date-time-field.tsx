@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useLanguage } from '@/i18n/i18n';
 import { formatClock, fromBerlinTime, getBerlinDay } from '@/lib/berlin-time';
+import { formatDay } from '@/lib/format';
 import type { DateTimeFieldProps } from '@/services/services';
-import { FONTS, useTheme } from '@/ui/theme';
+import { Box, Text } from '@/ui/primitives';
 
 export function BrowserDateTimeField({
   label,
@@ -11,7 +13,7 @@ export function BrowserDateTimeField({
   minimum,
   onChange,
 }: DateTimeFieldProps): ReactNode {
-  const { colors } = useTheme();
+  const language = useLanguage();
   const fields = { date: getBerlinDay(value), time: formatClock(value) };
 
   function changeField(text: string): void {
@@ -21,22 +23,27 @@ export function BrowserDateTimeField({
     if (text && date.startsWith('20')) onChange(fromBerlinTime(date, time));
   }
 
+  // The browser's own field is invisible: it would show the formats of the system's locale.
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      defaultValue={fields[mode]}
-      min={mode === 'date' && minimum ? getBerlinDay(minimum) : undefined}
-      onChange={(event) => changeField(event.target.value)}
-      style={{
-        height: 44,
-        padding: '0 12px',
-        border: 0,
-        borderRadius: 10,
-        font: `16px ${FONTS.semiBold}`,
-        color: colors.accent,
-        background: colors.surfaceMuted,
-      }}
-    />
+    <Box
+      justifyContent="center"
+      minHeight={48}
+      paddingHorizontal="l"
+      borderRadius="control"
+      backgroundColor="surfaceMuted"
+    >
+      <Text variant="bodyStrong" color="accent" aria-hidden>
+        {mode === 'time' ? fields.time : formatDay(fields.date, 'shortDate', language)}
+      </Text>
+      <input
+        type={mode}
+        aria-label={label}
+        defaultValue={fields[mode]}
+        min={mode === 'date' && minimum ? getBerlinDay(minimum) : undefined}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onChange={(event) => changeField(event.target.value)}
+        style={{ position: 'absolute', inset: 0, width: '100%', padding: 0, border: 0, opacity: 0 }}
+      />
+    </Box>
   );
 }

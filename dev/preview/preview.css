@@ -21,3 +21,10 @@ input {
   position: absolute;
   transform: translate(-50%, -50%);
 }
+
+/* On a phone, text is never wider than its parent, and shrinks only with flexShrink. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -50,3 +50,13 @@ test('Nearby without location', async ({ app }) => {
   await expect(app.getText('Showing the city centre', 'Du siehst das Stadtzentrum')).toBeVisible();
   await app.capture('nearby-location-denied');
 });
+
+test.describe('with an approximate location', () => {
+  test.use({ ...IN_KREUZBERG, geolocation: { ...IN_KREUZBERG.geolocation, accuracy: 2000 } });
+
+  test('Nearby', async ({ app }) => {
+    await app.open('Nearby');
+    await expect(app.getButton('Open settings', 'Einstellungen öffnen')).toBeVisible();
+    await app.capture('nearby-location-approximate');
+  });
+});

@@ -48,7 +48,14 @@ test.describe('with location', () => {
     await app.capture('trip');
     await app.getButton(/Your stop/, /Dein Halt/).scrollIntoViewIfNeeded();
     await app.capture('trip-stops');
-    await app.open('LineInfo', { line: { name: 'U8', product: 'subway', color: '#224F86' } });
+    await app.open('LineInfo', {
+      line: {
+        name: 'U8',
+        product: 'subway',
+        color: '#224F86',
+        operator: 'Berliner Verkehrsbetriebe',
+      },
+    });
     await expect(app.getButton('Wittenau')).toBeAttached();
     await app.capture('line-info');
     await app.open('Disruptions');

@@ -1,13 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { findClippedText } from './find-clipped-text';
+
 const MIN_TARGET_SIZE = 44;
 
 /** Rules about web documents and keyboards, which do not apply to the phone. */
 const BROWSER_ONLY_RULES = ['document-title', 'scrollable-region-focusable', 'aria-hidden-focus'];
 
-/** Checks roles, labels, states and contrast with axe, and the size of every control. */
-export async function checkAccessibility(page: Page) {
+/** Checks roles, labels, states and contrast with axe, the size of every control, and clipped text. */
+export async function checkAccessibility(page: Page, screenName: string) {
   const { violations } = await new AxeBuilder({ page })
     // The default mode opens a second page for each check; the app has no frames that need it.
     .setLegacyMode()
@@ -34,5 +36,7 @@ export async function checkAccessibility(page: Page) {
     MIN_TARGET_SIZE,
   );
 
-  expect.soft([...problems, ...smallControls]).toEqual([]);
+  const clippedText = await page.evaluate(findClippedText);
+
+  expect.soft([...problems, ...smallControls, ...clippedText], screenName).toEqual([]);
 }

@@ -15,7 +15,9 @@ export const IN_KREUZBERG = {
 
 const ANIMATION_MS = 500;
 
-function createApp(page: Page, testInfo: TestInfo, locale = 'en') {
+function createApp(page: Page, testInfo: TestInfo, { locale = 'en', fontScale }) {
+  const previewOptions = { apiPort: `${API_PORT}`, fontScale: `${fontScale}` };
+
   /** The text for the browser's language, for tests that run in both. */
   const translate = (english, german) => (locale.startsWith('de') ? german : english);
 
@@ -24,7 +26,7 @@ function createApp(page: Page, testInfo: TestInfo, locale = 'en') {
 
     /** A fresh install. */
     async launch() {
-      await page.goto(`/?apiPort=${API_PORT}`);
+      await page.goto(`/?${new URLSearchParams(previewOptions)}`);
     },
 
     /** Opens a route of src/navigation/routes.ts, with onboarding already completed. */
@@ -33,7 +35,7 @@ function createApp(page: Page, testInfo: TestInfo, locale = 'en') {
         localStorage.settings ??= JSON.stringify({ state: { hasOnboarded: true }, version: 1 });
       });
       await page.goto(
-        `/?${new URLSearchParams({ apiPort: `${API_PORT}`, screen, params: JSON.stringify(params) })}`,
+        `/?${new URLSearchParams({ ...previewOptions, screen, params: JSON.stringify(params) })}`,
       );
     },
 
@@ -69,18 +71,19 @@ function createApp(page: Page, testInfo: TestInfo, locale = 'en') {
       if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
       await page.waitForTimeout(ANIMATION_MS);
       await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });
-      await checkAccessibility(page);
+      await checkAccessibility(page, name);
     },
   };
 }
 
-export const test = base.extend<{ app: ReturnType<typeof createApp> }>({
-  app: async ({ page, locale }, provide, testInfo) => {
+export const test = base.extend<{ fontScale: number; app: ReturnType<typeof createApp> }>({
+  fontScale: [1, { option: true }],
+  app: async ({ page, locale, fontScale }, provide, testInfo) => {
     // Against `npm run dev`, a saved file would otherwise reload the page during a test.
     await page.routeWebSocket(/./, () => undefined);
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    await provide(createApp(page, testInfo, locale));
+    await provide(createApp(page, testInfo, { locale, fontScale }));
     expect(pageErrors).toEqual([]);
   },
 });
