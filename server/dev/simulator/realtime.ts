@@ -49,6 +49,12 @@ function assignAlexanderplatzCancellations(): void {
     .forEach((run) => assignedStatuses.set(getHourlyKey(run), CANCELLED));
 }
 
+/** The sample signal fault announces cancellations on this line. */
+function assignSuburbanCancellation(): void {
+  const run = listHourlyRuns(ALEXANDERPLATZ_STOP_ID).find(({ route }) => route.name === 'S7');
+  if (run) assignedStatuses.set(getHourlyKey(run), CANCELLED);
+}
+
 /** Changes only on-time runs, and those of buses first, since they affect no journey. */
 function assignMissingStatuses(runs: Run[]): void {
   for (const status of [SCHEDULED_ONLY, SLIGHTLY_LATE, LATE, CANCELLED]) {
@@ -60,6 +66,7 @@ function assignMissingStatuses(runs: Run[]): void {
 }
 
 assignAlexanderplatzCancellations();
+assignSuburbanCancellation();
 railStations
   .map((station) => listHourlyRuns(station.stopId))
   .filter((runs) => runs.length >= MAJOR_STATION_DEPARTURES_PER_HOUR)
