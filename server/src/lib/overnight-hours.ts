@@ -7,6 +7,7 @@ import { toBerlinTime } from './berlin-time.ts';
 
 const DAY_MINUTES = 24 * 60;
 const FINAL_TIME_RANGE = /(\d\d?:\d\d) ?- ?(\d\d?:\d\d)(?= *(?:;|\|\||, *[A-Z]|$))/g;
+const TIMED_CLOSURE = /\d:\d\d +(?:off|closed)\b/;
 const CLOSING_TIME_COMMENT = /^next day (\d+):(\d+)$/;
 
 function toMinutes(time: string): number {
@@ -16,9 +17,13 @@ function toMinutes(time: string): number {
 
 /** Turns "Fr 22:00-05:00" into 'Fr 22:00-24:00 open "next day 05:00"'. */
 export function cutRangesAtMidnight(value: string): string {
+  // A rule after "," adds to a night, and "Sa 00:00-02:00 off" shortens it: both need it whole.
+  if (!value.includes(';') || TIMED_CLOSURE.test(value)) return value;
+
   return value.replace(FINAL_TIME_RANGE, (range, start: string, end: string) => {
     const endsNextDay = toMinutes(end) <= toMinutes(start) || toMinutes(end) > DAY_MINUTES;
-    const isOvernight = toMinutes(start) < DAY_MINUTES && endsNextDay;
+    const isOvernight =
+      toMinutes(start) < DAY_MINUTES && endsNextDay && toMinutes(end) < 2 * DAY_MINUTES;
     return isOvernight ? `${start}-24:00 open "next day ${end}"` : range;
   });
 }

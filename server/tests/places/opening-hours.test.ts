@@ -52,9 +52,17 @@ describe('isOpenAt', () => {
     'Fr 22:00-29:00; Sa 10:00-18:00',
     'Fr 12:00-15:00,18:00-02:00; Sa off',
     'Mo-Su 20:00-02:00; Sa 10:00-18:00',
+    'Fr 22:00-48:00; Mo off',
+    'Mo-Su 10:00-02:00, Fr 10:00-24:00',
     'Jan Fr 22:00-05:00, Th 20:00-23:00; Jan 16 off',
   ])('stays open after midnight on Friday for "%s"', (value) => {
     expect(isOpenAt(value, new Date('2027-01-16T01:00+01:00'))).toBe(true);
+  });
+
+  it('is closed in a part of the night that a rule excludes', () => {
+    const value = 'Mo-Su 18:00-02:00; Sa 00:00-02:00 off';
+
+    expect(isOpenAt(value, new Date('2027-01-16T01:00+01:00'))).toBe(false);
   });
 
   it('is closed in the night after a day off', () => {
