@@ -1,30 +1,38 @@
-import { useQueries } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useSettings } from '@/features/settings/settings-store';
+import { MINUTE_MS } from '@/lib/berlin-time';
 import { useNow } from '@/lib/clock';
-import { uniqueBy } from '@/lib/collections';
 import { useIsOnline } from '@/lib/connectivity';
-import type { Point } from '@/lib/geo';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 
-import type { UserItinerary } from './itinerary';
-import { estimateLeg } from './legs';
-import { createItineraryTimeline, type ItineraryTimeline } from './timeline';
-import { LEG_CACHE_OPTIONS, useFetchLeg, type StopPair } from './use-fetch-leg';
+import type { UserItinerary, UserStop } from './itinerary';
+import { estimateLeg, type ItineraryLeg } from './legs';
+import { createItineraryTimeline, type ItineraryTimeline, type Visit } from './timeline';
+import { useFetchLeg, type FetchLeg } from './use-fetch-leg';
 
 const DEBOUNCE_MS = 600;
 
-function getPairKey(from: Point, to: Point): string {
-  return `${from.lat},${from.lng}>${to.lat},${to.lng}`;
+function getLegKey(from: UserStop, to: UserStop): string {
+  return `${from.id}>${to.id}`;
 }
 
-function getTransitPairs({ visits }: ItineraryTimeline): StopPair[] {
-  const pairs = visits.flatMap(({ stop, next, departure }) =>
-    next?.leg.kind === 'estimate'
-      ? [{ key: getPairKey(stop, next.stop), from: stop, to: next.stop, departure }]
-      : [],
-  );
-  return uniqueBy(pairs, (pair) => pair.key);
+/** Searches one leg after another, because each arrival decides the next departure. */
+async function fetchTransitLegs(
+  estimatedVisits: Visit[],
+  fetchLeg: FetchLeg,
+  signal: AbortSignal,
+): Promise<Map<string, ItineraryLeg>> {
+  const legsByKey = new Map<string, ItineraryLeg>();
+  let offsetMs = 0;
+  for (const { stop, next, departure } of estimatedVisits) {
+    if (next?.leg.kind !== 'estimate' || signal.aborted) continue;
+    const leg = await fetchLeg(stop, next.stop, departure + offsetMs).catch(() => null);
+    if (!leg) continue;
+    legsByKey.set(getLegKey(stop, next.stop), leg);
+    offsetMs += (leg.minutes - next.leg.minutes) * MINUTE_MS;
+  }
+  return legsByKey;
 }
 
 /** A leg stays an estimate while the phone is offline or its journey query has no answer. */
@@ -34,27 +42,21 @@ export function useTimeline(itinerary: UserItinerary): ItineraryTimeline {
   const now = useNow();
   const isOnline = useIsOnline();
   const estimatedTimeline = createItineraryTimeline(itinerary, estimateLeg, now);
-  const pairs = getTransitPairs(estimatedTimeline);
-  const startKey = `${itinerary.date}T${itinerary.startTime}`;
-  const isStartSettled = useDebouncedValue(startKey, DEBOUNCE_MS) === startKey;
-  const settledKeys = useDebouncedValue(pairs.map((pair) => pair.key).join(' '), DEBOUNCE_MS);
+  const { visits } = estimatedTimeline;
+  const visitsKey = visits.map(({ stop, departure }) => `${stop.id} ${departure}`).join(' ');
+  const isSettled = useDebouncedValue(visitsKey, DEBOUNCE_MS) === visitsKey;
 
-  // The key has the itinerary's start, not the leg's own time: a moved stop shifts all later
-  // times, but changes at most three pairs.
-  const queries = useQueries({
-    queries: pairs.map((pair) => ({
-      queryKey: ['itinerary-leg', startKey, pair.key, stepFree],
-      queryFn: () => fetchLeg(pair),
-      enabled: isStartSettled && settledKeys.split(' ').includes(pair.key),
-      ...LEG_CACHE_OPTIONS,
-    })),
+  const { data: legsByKey } = useQuery({
+    queryKey: ['itinerary-legs', visitsKey, stepFree],
+    queryFn: ({ signal }) => fetchTransitLegs(visits, fetchLeg, signal),
+    enabled: isSettled,
+    placeholderData: keepPreviousData,
   });
   if (!isOnline) return estimatedTimeline;
 
-  const legsByPair = new Map(pairs.map((pair, index) => [pair.key, queries[index]?.data]));
   return createItineraryTimeline(
     itinerary,
-    (from, to) => legsByPair.get(getPairKey(from, to)) ?? estimateLeg(from, to),
+    (from, to) => legsByKey?.get(getLegKey(from, to)) ?? estimateLeg(from, to),
     now,
   );
 }

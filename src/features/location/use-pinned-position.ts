@@ -5,7 +5,7 @@ import { getDistanceMeters, type Point } from '@/lib/geo';
 
 import { useLocation } from './use-location';
 
-const MIN_RELOCATION_METERS = 500;
+const MIN_RELOCATION_METERS = 150;
 
 type PinnedPosition = { position: Point | undefined; updatePosition: () => void };
 

@@ -24,7 +24,7 @@ export type SearchResults = {
   isCorrected: boolean;
 };
 
-/** Scores by document index, and the ascending indices of the documents that have one. */
+/** Scores by document index, and the indices of the documents that have one. */
 type Matches = { scores: Uint8Array; documentIndices: number[] };
 
 function getFieldScores(word: string, term: string): FieldScores {

@@ -239,6 +239,35 @@ describe('legs', () => {
     );
   });
 
+  it('searches a leg from the end of the wait for the leg before it', async () => {
+    const firstTrainMinutes = (Date.parse('2027-01-16T04:30:00+01:00') - NOW) / 60_000;
+    const { services } = await renderEditor(createStops(3, TRANSIT_GAP_METERS));
+    services.transport.searchJourneys.mockResolvedValue({
+      journeys: [createJourney(firstTrainMinutes)],
+    });
+
+    await changeStartTime('2027-01-16T01:00:00+01:00');
+
+    // The journey takes 27 minutes, and the stay 30.
+    expect(services.transport.searchJourneys.mock.lastCall[0].departAt).toBe(
+      '2027-01-16T04:27:00.000Z',
+    );
+  });
+
+  it('searches a night leg again when a moved stop shifts its departure', async () => {
+    const { services } = await renderEditor(createStops(4, TRANSIT_GAP_METERS));
+    await changeStartTime('2027-01-16T01:00:00+01:00');
+    services.transport.searchJourneys.mockClear();
+
+    await dropStop(0, 3);
+    await advanceTime(DEBOUNCE_MS);
+
+    expect(services.transport.searchJourneys.mock.calls[0][0]).toMatchObject({
+      from: { name: 'Stop 2' },
+      departAt: '2027-01-16T00:30:00.000Z',
+    });
+  });
+
   it('sends three queries for a drag', async () => {
     const { services } = await renderEditor(createStops(8, TRANSIT_GAP_METERS));
     services.transport.searchJourneys.mockClear();
