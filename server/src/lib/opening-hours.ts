@@ -3,7 +3,11 @@ import OpeningHours, { type nominatim_object } from 'opening_hours';
 
 import { CITY_CENTRE } from '../city.ts';
 import { toBerlinTime } from './berlin-time.ts';
-import { cutRangesAtMidnight, restoreClosingTime } from './overnight-hours.ts';
+import {
+  cutRangesAtMidnight,
+  restoreClosingTime,
+  splitAdditionalRules,
+} from './overnight-hours.ts';
 import { setProcessTimeZone } from './process-time-zone.ts';
 
 // opening_hours evaluates rules in the time zone of the process.
@@ -63,9 +67,13 @@ function evaluateSchedule(value: string, firstDate: Date, lastDate: Date): Sched
   const start = firstDay.toJSDate();
   const end = toBerlinTime(lastDate).startOf('day').plus({ days: 1 }).toJSDate();
   try {
-    const intervals = new OpeningHours(cutRangesAtMidnight(value), LOCATION)
-      // The previous day's night can reach into the first day.
-      .getOpenIntervals(firstDay.minus({ days: 1 }).toJSDate(), end)
+    // The previous day's night can reach into the first day.
+    const previousDay = firstDay.minus({ days: 1 }).toJSDate();
+    const intervals = splitAdditionalRules(value)
+      .flatMap((rules) =>
+        new OpeningHours(cutRangesAtMidnight(rules), LOCATION).getOpenIntervals(previousDay, end),
+      )
+      .sort(([firstStart], [secondStart]) => +firstStart - +secondStart)
       .map(([from, to, isUnknown, comment]) => ({
         start: from,
         end: restoreClosingTime(to, comment),

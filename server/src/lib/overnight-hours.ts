@@ -15,10 +15,17 @@ function toMinutes(time: string): number {
   return Number(hours) * 60 + Number(minutes);
 }
 
+/** Rules after "," only add hours. Evaluated together, one would replace another's closing time. */
+export function splitAdditionalRules(value: string): string[] {
+  return /;|\|\||"|\b(off|closed)\b/i.test(value)
+    ? [value]
+    : value.split(/(?<=\d:\d\d), *(?=[A-Z])/);
+}
+
 /** Turns "Fr 22:00-05:00" into 'Fr 22:00-24:00 open "next day 05:00"'. */
 export function cutRangesAtMidnight(value: string): string {
-  // A rule after "," adds to a night, and "Sa 00:00-02:00 off" shortens it: both need it whole.
-  if (!value.includes(';') || TIMED_CLOSURE.test(value)) return value;
+  // "Sa 00:00-02:00 off" can only shorten a night that the library sees whole.
+  if (TIMED_CLOSURE.test(value)) return value;
 
   return value.replace(FINAL_TIME_RANGE, (range, start: string, end: string) => {
     const endsNextDay = toMinutes(end) <= toMinutes(start) || toMinutes(end) > DAY_MINUTES;
